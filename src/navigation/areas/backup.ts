@@ -1,0 +1,7 @@
+import type {ScreenDefinitions} from '../screenDefinitions';
+
+export type BackupRoutes = {
+  BackupSync: {action?: 'enterCode' | 'restoreFile'} | undefined;
+};
+
+export const backupScreens: ScreenDefinitions<BackupRoutes> = {};

@@ -1,0 +1,5 @@
+import type {ScreenDefinitions} from '../screenDefinitions';
+
+export type SuppliesRoutes = {Store: undefined};
+
+export const suppliesScreens: ScreenDefinitions<SuppliesRoutes> = {};
