@@ -1,1 +1,7 @@
-export const categories = {} as const;
+export const categories = {
+  errors: {
+    duplicateName: 'You already have a category named “{{name}}”.',
+    inUse:
+      'This category is in use. Choose another category for its entries first.',
+  },
+} as const;
