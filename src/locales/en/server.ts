@@ -1,1 +1,24 @@
-export const server = {} as const;
+export const server = {
+  errors: {
+    notConfigured:
+      'No server address is set. Add one in Settings, under Backup & Sync.',
+    invalidAddress: 'Enter an address like https://sync.example.com',
+    insecureAddress:
+      'The address must start with https:// so that your data travels encrypted.',
+    addressLocked: 'Disconnect this device before changing the server.',
+    offline: 'You’re offline. Connect to the internet and try again.',
+    unreachable:
+      'The server can’t be reached. Check your connection and try again.',
+    unexpectedResponse:
+      'The answer didn’t come from a Checkwright server. Check the server address, or sign in to this Wi-Fi network.',
+    invalidRequest: 'The server refused the request.',
+    codeNotAccepted: 'Pairing code not accepted',
+    notFound: 'This is no longer on the server.',
+    conflict: 'The server already has a different item with this name.',
+    cursorAhead: 'The server’s copy is older than this device’s.',
+    bodyTooLarge: 'This is too large for the server.',
+    rateLimited: 'Too many attempts. Wait a few minutes and try again.',
+    internalError: 'The server had a problem. Try again later.',
+    quotaExceeded: 'Your storage on the server is full.',
+  },
+} as const;
