@@ -91,3 +91,11 @@ export function markAsStock(elements: readonly PageElement[]): PageElement[] {
       : {...element, color: STOCK_COLOR, isPreviewOnly: true},
   );
 }
+
+/** Returns `elements` as they are if `isPrinted`, and otherwise marked as already on the paper. */
+export function printOrMarkAsStock(
+  elements: PageElement[],
+  isPrinted: boolean,
+): PageElement[] {
+  return isPrinted ? elements : markAsStock(elements);
+}

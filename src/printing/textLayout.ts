@@ -1,3 +1,4 @@
+import {splitIntoChunks} from '../domain/collections';
 import type {FontName} from '../platform/adapters';
 import {ALIGNMENT_FACTORS, type Alignment} from './elements';
 import {measureText, type PrintFont, type PrintFonts} from './fonts';
@@ -145,24 +146,29 @@ export function layOutText(
   }));
 }
 
-/**
- * Sets `lines`, such as an address, one below the other from the baseline `field.y`.
- * They shrink so that the last baseline is at most `field.maxY`.
- */
+/** `y` is the baseline of the first line, and `maxY` the lowest baseline allowed. */
+export interface TextBlockField extends Omit<TextField, 'height'> {
+  maxY: number;
+}
+
+/** Sets `lines`, such as an address, one below the other. They shrink to fit, and then share lines. */
 export function layOutLines(
   fonts: PrintFonts,
   lines: readonly string[],
-  {maxY, ...field}: Omit<TextField, 'height'> & {maxY: number},
+  {maxY, ...field}: TextBlockField,
 ): TextElement[] {
+  if (lines.length === 0) {
+    return [];
+  }
+  const maxLineCount =
+    1 + Math.floor((maxY - field.y) / (LINE_HEIGHT * MIN_TEXT_SIZE));
+  const rows = splitIntoChunks(lines, Math.ceil(lines.length / maxLineCount));
   const size =
-    lines.length > 1
-      ? Math.min(
-          field.size,
-          (maxY - field.y) / (lines.length - 1) / LINE_HEIGHT,
-        )
+    rows.length > 1
+      ? Math.min(field.size, (maxY - field.y) / (rows.length - 1) / LINE_HEIGHT)
       : field.size;
-  return lines.flatMap((line, index) =>
-    layOutText(fonts, line, {
+  return rows.flatMap((row, index) =>
+    layOutText(fonts, row.join(', '), {
       ...field,
       size,
       y: field.y + index * LINE_HEIGHT * size,

@@ -1,0 +1,50 @@
+import {fitImage} from '../elements';
+import type {PrintFonts} from '../fonts';
+import type {PageElement, PngImage} from '../page';
+import {layOutLines, layOutText} from '../textLayout';
+import type {LetterheadField} from './checkFields';
+
+const LOGO_GAP = 6;
+const LINE_SPACING = 1.18;
+
+interface Letterhead {
+  logo: PngImage | null | undefined;
+  /** Set in bold. */
+  nameLines: string[];
+  address: readonly string[];
+}
+
+/** Returns the logo and the text apart, because pre-printed stock already has the text. */
+export function layOutLetterhead(
+  fonts: PrintFonts,
+  {logo, nameLines, address}: Letterhead,
+  field: LetterheadField,
+): {logo: PageElement[]; text: PageElement[]} {
+  const image = logo ? fitImage(logo, field.logo) : null;
+  const x = image
+    ? Math.max(image.x + image.width + LOGO_GAP, field.textX)
+    : field.textX;
+  const width = field.right - x;
+  const getNameY = (index: number) =>
+    field.nameY + index * field.nameSize * LINE_SPACING;
+  const names = nameLines.flatMap((name, index) =>
+    layOutText(fonts, name, {
+      x,
+      y: getNameY(index),
+      width,
+      height: index === 0 ? field.nameHeight : undefined,
+      size: field.nameSize,
+      font: 'bold',
+    }),
+  );
+  const addressY =
+    getNameY(nameLines.length - 1) + field.nameSize * 0.3 + field.addressSize;
+  const addressLines = layOutLines(fonts, address, {
+    x,
+    y: addressY,
+    width,
+    maxY: field.maxY,
+    size: field.addressSize,
+  });
+  return {logo: image ? [image] : [], text: [...names, ...addressLines]};
+}
