@@ -6,8 +6,8 @@ export interface SyncState {
   cursor: Cursor | null;
   /** False until a pull has reached the last page of this data set. */
   hasPulled: boolean;
-  /** True while pulled records await the category merge and the check number update. */
-  needsNormalization: boolean;
+  /** True when the last stored page was not the last of its pull. */
+  hasMorePages: boolean;
 }
 
 const SYNC_STATE_KEY = 'syncState';

@@ -93,6 +93,19 @@ const TRIGGERS = [
 const SYNC_TABLES = [
   // JSON values that must change in the same SQL transaction as records, such as the sync cursor.
   'CREATE TABLE metadata (key TEXT PRIMARY KEY, value TEXT NOT NULL) STRICT',
+  // Versions that this device has sent and that a pull may still return; they tell an echo from a concurrent edit.
+  `CREATE TABLE sentVersions (
+    type TEXT NOT NULL, id TEXT NOT NULL, updatedAt TEXT NOT NULL, wasAccepted INTEGER NOT NULL,
+    PRIMARY KEY (type, id, updatedAt)
+  ) STRICT, WITHOUT ROWID`,
+  // `record` is the losing version as JSON.
+  `CREATE TABLE syncConflicts (
+    id INTEGER PRIMARY KEY AUTOINCREMENT, type TEXT NOT NULL, origin TEXT NOT NULL, record TEXT NOT NULL
+  ) STRICT`,
+  `CREATE TABLE rejectedVersions (
+    type TEXT NOT NULL, id TEXT NOT NULL, updatedAt TEXT NOT NULL, reason TEXT NOT NULL,
+    PRIMARY KEY (type, id)
+  ) STRICT, WITHOUT ROWID`,
 ];
 
 export async function createInitialSchema(sql: SqlDriver): Promise<void> {

@@ -11,7 +11,7 @@ import {parseServerUrl} from './serverUrl';
 
 const DEFAULT_TIMEOUT_MS = 20_000;
 /** For a request that carries megabytes over a slow connection. */
-export const TRANSFER_TIMEOUT_MS = 300_000;
+export const TRANSFER_TIMEOUT_MS = 120_000;
 
 export interface ServerTarget {
   serverUrl: string;
