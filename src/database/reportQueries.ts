@@ -1,4 +1,9 @@
-import {getPeriod, getRangeBounds, type DateRange} from '../domain/dateRanges';
+import {
+  getPeriod,
+  getPeriodRange,
+  getRangeBounds,
+  type DateRange,
+} from '../domain/dateRanges';
 import type {IsoDate} from '../domain/records';
 import type {CashFlow, CategoryMonthFlow} from '../domain/reports';
 import type {SqlDriver} from '../platform/adapters';
@@ -10,17 +15,19 @@ export function selectCategoryMonthFlows(
   range: DateRange,
 ): Promise<CategoryMonthFlow[]> {
   const {startDate, endDate} = getRangeBounds(range);
+  const lastMonth = getPeriod(endDate, 'month');
+  // The index bounds the months. Comparing each row's date is needed only when the range cuts through a month.
+  const isWholeMonths =
+    startDate.endsWith('-01') && endDate === getPeriodRange(lastMonth).endDate;
+  const dateBounds = isWholeMonths ? [] : [startDate, endDate];
   return sql.execute<CategoryMonthFlow>(
-    `SELECT month, categoryId, sum(amount * isIncome) AS income, sum(amount * (1 - isIncome)) AS expense
-     FROM postings WHERE accountId = ? AND month BETWEEN ? AND ? AND date BETWEEN ? AND ?
+    `SELECT month, categoryId,
+       coalesce(sum(amount) FILTER (WHERE isIncome), 0) AS income,
+       coalesce(sum(amount) FILTER (WHERE NOT isIncome), 0) AS expense
+     FROM postings
+     WHERE accountId = ? AND month BETWEEN ? AND ? ${isWholeMonths ? '' : 'AND date BETWEEN ? AND ?'}
      GROUP BY month, categoryId`,
-    [
-      accountId,
-      getPeriod(startDate, 'month'),
-      getPeriod(endDate, 'month'),
-      startDate,
-      endDate,
-    ],
+    [accountId, getPeriod(startDate, 'month'), lastMonth, ...dateBounds],
   );
 }
 
