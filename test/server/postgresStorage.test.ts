@@ -1,0 +1,123 @@
+import {queryDatabase} from '../../dev/server/temporaryDatabase';
+import {startTestServer, type TestServer} from '../support/testServer';
+import {createPairedClient} from './support/apiClient';
+import {
+  buildAccountRecord,
+  buildBackupFile,
+  buildImageRecord,
+  buildOrderRequest,
+  buildRecordOfEachType,
+  buildTransactionRecord,
+  TUESDAY,
+} from './support/fixtures';
+
+let server: TestServer;
+let client;
+beforeEach(async () => {
+  server = await startTestServer({storage: 'postgres'});
+  client = await createPairedClient(server);
+  await client.push(...buildRecordOfEachType());
+  await client.request('PUT', '/backups/a.json', buildBackupFile());
+});
+afterEach(() => server?.close());
+
+function runQuery(sql: string) {
+  return queryDatabase(server.databaseUrl, sql);
+}
+
+/** Returns the rows as text, by table name, of each table that has any. */
+async function dumpTables() {
+  const dump = {};
+  for (const {tablename} of await runQuery(
+    "SELECT tablename FROM pg_tables WHERE schemaname = 'public'",
+  )) {
+    const rows = await runQuery(
+      `SELECT row_values::text FROM ${tablename} row_values`,
+    );
+    if (rows.length > 0) {
+      dump[tablename] = rows.map(row => row.row_values).join('\n');
+    }
+  }
+  return dump;
+}
+
+test('the tables hold no readable code, account number, image or backup', async () => {
+  const {code: rotatedCode} = (await client.request('POST', '/pairings/rotate'))
+    .body;
+  const codes = [client.code, rotatedCode].flatMap(code => [
+    code,
+    code.replace(/-/g, ''),
+  ]);
+  const {pngBase64} = buildImageRecord();
+  const secrets = [
+    ...codes,
+    buildAccountRecord().accountNo,
+    pngBase64,
+    'schemaVersion',
+  ];
+
+  const dump = Object.values(await dumpTables()).join('\n');
+
+  expect(dump).toContain('City Water');
+  for (const secret of secrets) {
+    expect(dump).not.toContain(secret);
+    expect(dump).not.toContain(Buffer.from(secret).toString('hex'));
+    expect(dump).not.toContain(Buffer.from(secret).toString('base64'));
+  }
+  const gzipHeader = '\\x1f8b08';
+  expect(dump).not.toContain(gzipHeader);
+});
+
+test('splits are rows of their own table', async () => {
+  expect(
+    await runQuery(
+      'SELECT transaction_id, id, amount::int FROM splits ORDER BY split_index',
+    ),
+  ).toEqual([
+    {transaction_id: 'transaction-1', id: 'split-2', amount: 6_000},
+    {transaction_id: 'transaction-1', id: 'split-1', amount: 4_000},
+  ]);
+});
+
+test('erasing removes every row except the orders', async () => {
+  await client.request('POST', '/orders', buildOrderRequest());
+
+  await client.request('DELETE', '/pairings');
+
+  expect(Object.keys(await dumpTables()).sort()).toEqual([
+    'migrations',
+    'orders',
+  ]);
+});
+
+test('a push that fails at its last table changes nothing', async () => {
+  await runQuery('ALTER TABLE splits ADD CHECK (amount <> 700)');
+
+  const response = await client.push(
+    buildAccountRecord({updatedAt: TUESDAY}),
+    buildTransactionRecord({
+      updatedAt: TUESDAY,
+      amount: 700,
+      splits: [{id: 's', categoryId: 'c', amount: 700}],
+    }),
+  );
+
+  expect(response).toEqual({
+    error: 'internalError',
+    message: 'Internal server error',
+  });
+  expect(await client.pull()).toEqual({
+    records: buildRecordOfEachType(),
+    cursor: 6,
+    hasMore: false,
+  });
+});
+
+test('keeps serving after PostgreSQL closes its connections', async () => {
+  await runQuery(
+    `SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity
+     WHERE datname = current_database() AND pid <> pg_backend_pid()`,
+  );
+
+  expect((await client.pull()).records).toEqual(buildRecordOfEachType());
+});
