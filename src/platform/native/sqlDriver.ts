@@ -1,0 +1,25 @@
+import {open} from '@op-engineering/op-sqlite';
+import type {SqlDriver, SqlValue} from '../adapters';
+
+const DATABASE_FILE_NAME = 'checkwright.sqlite';
+
+// With these, a committed transaction survives a power loss. iOS flushes to storage only with fullfsync.
+const PRAGMAS = [
+  'journal_mode = WAL',
+  'synchronous = FULL',
+  'fullfsync = ON',
+  'foreign_keys = ON',
+];
+
+export async function openSqlDriver(): Promise<SqlDriver> {
+  const database = open({name: DATABASE_FILE_NAME});
+  for (const pragma of PRAGMAS) {
+    await database.execute(`PRAGMA ${pragma}`);
+  }
+  return {
+    async execute<Row>(sql: string, parameters: readonly SqlValue[] = []) {
+      const {rows} = await database.execute(sql, [...parameters]);
+      return rows as Row[];
+    },
+  };
+}
