@@ -1,6 +1,6 @@
 import {AppError} from '../domain/AppError';
 import {ValidationError, type ValidationIssue} from '../domain/validation';
-import {i18n} from './i18n';
+import {i18n, translateKey} from './i18n';
 
 // SQLite, Android and iOS each word a full disk differently.
 const STORAGE_FULL_PATTERN =
@@ -10,9 +10,7 @@ function translateMessage({
   code,
   parameters,
 }: Pick<AppError | ValidationIssue, 'code' | 'parameters'>): string {
-  // The key is known only at run time, so its parameters cannot be type-checked.
-  const translate = i18n.t as (key: string, values: object) => string;
-  return translate(code, parameters);
+  return translateKey(code, parameters);
 }
 
 export function describeValidationIssue(issue: ValidationIssue): string {

@@ -1,4 +1,4 @@
-import {createInstance} from 'i18next';
+import {createInstance, type ParseKeys} from 'i18next';
 import {en} from './en';
 
 declare module 'i18next' {
@@ -18,3 +18,11 @@ i18n.init({
   // The output is never HTML.
   interpolation: {escapeValue: false},
 });
+
+/** Translates a key that is known only at run time, so that its parameters cannot be type-checked. */
+export function translateKey(key: ParseKeys, parameters: object = {}): string {
+  return (i18n.t as (key: string, parameters: object) => string)(
+    key,
+    parameters,
+  );
+}

@@ -1,0 +1,34 @@
+import {Switch} from '@rneui/themed';
+import {useColors} from '../theme/theme';
+import {ListRow, type ListRowProps} from './ListRow';
+
+export interface SwitchRowProps extends Pick<
+  ListRowProps,
+  'title' | 'subtitle' | 'icon' | 'disabled'
+> {
+  value: boolean;
+  onChange(value: boolean): void;
+}
+
+export function SwitchRow({
+  value,
+  onChange,
+  disabled,
+  ...rowProps
+}: SwitchRowProps) {
+  const colors = useColors();
+  return (
+    <ListRow
+      {...rowProps}
+      trailing={
+        <Switch
+          aria-label={rowProps.title}
+          color={colors.primary}
+          value={value}
+          onValueChange={onChange}
+          disabled={disabled}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,107 @@
+import {makeStyles} from '@rneui/themed';
+import {AccessibilityInfo, View} from 'react-native';
+import FlashMessage, {
+  hideMessage,
+  showMessage,
+  type MessageOptions,
+} from 'react-native-flash-message';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {darkPalette} from '../theme/palette';
+import {radius, sizes, spacing} from '../theme/tokens';
+import {AppText} from './AppText';
+import {Icon} from './Icon';
+import type {LabeledAction} from './Notice';
+import {TONES, type Tone} from './tones';
+import {Touchable} from './Touchable';
+
+const SHORT_DURATION_MS = 3000;
+const LONG_DURATION_MS = 8000;
+
+type ToastOptions = MessageOptions & {tone?: Tone; action?: LabeledAction};
+
+/** Shows a brief message at the top of the window. `action` is a button such as Undo. */
+export function showToast(
+  message: string,
+  tone: Tone = 'success',
+  action?: LabeledAction,
+): void {
+  const options: ToastOptions = {
+    message,
+    tone,
+    action,
+    duration:
+      tone === 'success' && !action ? SHORT_DURATION_MS : LONG_DURATION_MS,
+  };
+  showMessage(options);
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+function Toast({
+  message: {message, tone = 'info', action},
+}: {
+  message: ToastOptions;
+}) {
+  const styles = useStyles();
+  const {color, icon} = TONES[tone];
+  return (
+    <View role="alert" style={styles.toast}>
+      {/* The toast is dark in both themes. */}
+      <Icon name={icon} size="md" customColor={darkPalette[color]} />
+      <AppText variant="label" color="messageText" style={styles.text}>
+        {message}
+      </AppText>
+      {action && (
+        <Touchable
+          onPress={() => {
+            hideMessage();
+            action.onPress();
+          }}
+          style={styles.action}>
+          <AppText variant="label" weight="bold" color="messageAction">
+            {action.label}
+          </AppText>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+export function ToastHost() {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  // Below the header and above the footer, so that a toast covers neither's buttons.
+  return (
+    <View style={[styles.host, {top: insets.top + sizes.row + spacing.md}]}>
+      <FlashMessage position="top" MessageComponent={Toast} />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({colors}) => ({
+  host: {
+    position: 'absolute',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.dialog,
+    bottom: 0,
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.button,
+    marginHorizontal: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radius.card,
+    backgroundColor: colors.messageBackground,
+    boxShadow: `0 4px 12px ${colors.shadow}`,
+  },
+  text: {flex: 1, paddingVertical: spacing.md},
+  action: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
+}));

@@ -1,0 +1,6 @@
+import {TextField, type TextFieldProps} from './TextField';
+
+/** Holds the text as typed; convert it with `parseAmountField`. */
+export function AmountField(props: TextFieldProps) {
+  return <TextField inputMode="decimal" placeholder="0.00" {...props} />;
+}

@@ -1,0 +1,10 @@
+import {defineDeviceSetting} from './deviceSettings';
+
+export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
+
+export type ThemePreference = (typeof THEME_PREFERENCES)[number];
+
+export const themePreferenceSetting = defineDeviceSetting<ThemePreference>(
+  'theme',
+  'system',
+);
