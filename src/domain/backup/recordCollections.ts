@@ -17,11 +17,3 @@ export async function buildCollections(
   }
   return collections as RecordCollections;
 }
-
-export function mapCollections(
-  getRecords: <Type extends RecordType>(type: Type) => RecordByType[Type][],
-): RecordCollections {
-  return Object.fromEntries(
-    RECORD_TYPES.map(type => [type, getRecords(type)]),
-  ) as RecordCollections;
-}

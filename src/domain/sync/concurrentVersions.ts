@@ -1,5 +1,5 @@
 import {DEFAULT_CATEGORY_UPDATED_AT} from '../categories';
-import type {BaseRecord} from '../records';
+import type {BaseRecord, Timestamp} from '../records';
 import {reviseRecord} from '../revisions';
 import {hasSameContent} from './recordVersions';
 
@@ -36,4 +36,12 @@ export function keepHigherCheckNo<
   return (loser.nextCheckNo ?? 0) > (winner.nextCheckNo ?? 0)
     ? reviseAutomatically({...winner, nextCheckNo: loser.nextCheckNo}, {})
     : winner;
+}
+
+/** False when `version` would turn a printed check back into an unprinted one. */
+export function canReinstateVersion(
+  version: BaseRecord & {printedAt?: Timestamp | null},
+  current: BaseRecord & {printedAt?: Timestamp | null},
+): boolean {
+  return Boolean(version.printedAt) || !current.printedAt;
 }

@@ -9,6 +9,9 @@ export const backup = {
     imageAssets: 'Image',
   },
   errors: {
+    tooLarge: 'This file is over {{limit}} MB, the most a backup can be.',
+    idCollision:
+      'The entry “{{label}}” in this file has the same ID as one in another account, so nothing was imported.',
     emptyFile: 'This file is empty.',
     notBackup:
       'This isn’t a Checkwright backup. Choose a .json file saved by any edition of the app.',

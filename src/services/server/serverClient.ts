@@ -29,7 +29,10 @@ export interface ServerRequest<Result> {
   timeoutMs?: number;
 }
 
-export function isServerError(error: unknown, code: ServerErrorCode): boolean {
+export function isServerError(
+  error: unknown,
+  code: ServerErrorCode | 'unreachable',
+): boolean {
   return error instanceof AppError && error.code === `server.errors.${code}`;
 }
 

@@ -46,8 +46,9 @@ export async function applyPulledRecords<Type extends RecordType>(
       continue;
     }
 
-    const isLocalWinner = selectWinningRecord(local, pulled) === local;
-    const [winner, loser] = isLocalWinner ? [local, pulled] : [pulled, local];
+    const winner = selectWinningRecord<RecordByType[Type]>(local, pulled);
+    const isLocalWinner = winner === local;
+    const loser: RecordByType[Type] = isLocalWinner ? pulled : local;
     const mayBeBaseVersion =
       isLocalWinner && (isFirstPull || echoedIds.has(pulled.id));
     const isConcurrent = editedIds.has(pulled.id) && !mayBeBaseVersion;
