@@ -4,6 +4,7 @@ import {mkdir, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import {PNG} from 'pngjs';
 import {
+  LAUNCH_MARK_SIZE,
   MARK_BACKGROUND_COLOR,
   MARK_CANVAS_SIZE,
   MARK_SHAPES,
@@ -13,7 +14,6 @@ import {
 
 const IOS_ASSETS = 'ios/Checkwright/Images.xcassets';
 const ANDROID_DRAWABLES = 'android/app/src/main/res/drawable';
-const LAUNCH_MARK_POINTS = 96;
 const PNG_COLOR_TYPE_RGB = 2;
 
 function renderPng(
@@ -73,7 +73,7 @@ ${shapes.map(formatVectorPath).join('\n')}
 async function buildIcons(): Promise<void> {
   const canvasKit = await initCanvasKit();
   const renderLaunchMark = (scale: number) =>
-    renderPng(canvasKit, LAUNCH_MARK_POINTS * scale, MARK_TILE.cornerRadius);
+    renderPng(canvasKit, LAUNCH_MARK_SIZE * scale, MARK_TILE.cornerRadius);
   // A themed icon has one color, so the paper becomes an outline.
   const outlines = MARK_SHAPES.map(shape => ({strokeWidth: 2.5, ...shape}));
 

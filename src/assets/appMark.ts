@@ -13,6 +13,9 @@ export const MARK_CANVAS_SIZE = 108;
 /** The square of the canvas that an icon shows. */
 export const MARK_TILE = {offset: 18, size: 72, cornerRadius: 16};
 
+/** In points, on the launch screen and the lock screen. */
+export const LAUNCH_MARK_SIZE = 96;
+
 export const MARK_BACKGROUND_COLOR = '#1976d2';
 
 export const MARK_SHAPES: MarkShape[] = [
