@@ -10,21 +10,6 @@ export interface PrintFont {
 
 export type PrintFonts = Record<FontName, PrintFont>;
 
-function parseFont(bytes: Uint8Array): PrintFont {
-  // Required here rather than imported, so that the library is not evaluated at launch.
-  const fontkit: typeof import('@pdf-lib/fontkit') = require('@pdf-lib/fontkit');
-  const parsedFont = fontkit.create(bytes);
-  const advances: number[] = [];
-  return {
-    bytes,
-    parsedFont,
-    getAdvance: codePoint =>
-      (advances[codePoint] ??=
-        parsedFont.glyphForCodePoint(codePoint).advanceWidth /
-        parsedFont.unitsPerEm),
-  };
-}
-
 /** Services call `getPrintFonts`, which caches the result. */
 export async function loadPrintFonts(fonts: Fonts): Promise<PrintFonts> {
   const [regular, bold, micr] = await Promise.all([
@@ -32,6 +17,8 @@ export async function loadPrintFonts(fonts: Fonts): Promise<PrintFonts> {
     fonts.loadFontBytes('bold'),
     fonts.loadFontBytes('micr'),
   ]);
+  // Required here rather than imported, so that fontkit is not evaluated at launch.
+  const {parseFont}: typeof import('./parseFont') = require('./parseFont');
   return {
     regular: parseFont(regular),
     bold: parseFont(bold),

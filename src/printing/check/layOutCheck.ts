@@ -19,15 +19,22 @@ export interface CheckContent extends CheckValues {
   checkNo: number;
 }
 
+export interface DraftCheckContent extends CheckValues {
+  checkNo: number | null;
+}
+
 const COPY_MARK_SIZE = 28;
 const NOT_NEGOTIABLE_SIZE = 8;
 
 function layOutNumbers(
   template: CheckTemplate,
   fields: CheckFields,
-  checkNo: number,
+  checkNo: number | null,
   micrLine: MicrLine | null,
 ): PageElement[] {
+  if (checkNo === null) {
+    return [];
+  }
   return [
     ...layOutText(template.fonts, String(checkNo), fields.checkNo),
     ...(micrLine
@@ -39,7 +46,7 @@ function layOutNumbers(
 
 function layOutSignedCheck(
   template: CheckTemplate,
-  check: CheckContent,
+  check: DraftCheckContent,
   micrLine: MicrLine | null,
 ): PrintItem {
   const {fonts, account, images} = template;
@@ -68,7 +75,7 @@ function layOutSignedCheck(
 /** Like `layOutCheck`, but it omits a MICR line that cannot be set. For a check that is still being typed. */
 export function layOutDraftCheck(
   template: CheckTemplate,
-  check: CheckContent,
+  check: DraftCheckContent,
 ): PrintItem {
   const {account} = template;
   // Pre-printed personal stock has the number last.
@@ -77,7 +84,9 @@ export function layOutDraftCheck(
   return layOutSignedCheck(
     template,
     check,
-    findCheckMicrLine({...account, micrOrder}, check.checkNo),
+    check.checkNo === null
+      ? null
+      : findCheckMicrLine({...account, micrOrder}, check.checkNo),
   );
 }
 

@@ -1,10 +1,9 @@
-import {fromBase64} from '@exodus/bytes/base64.js';
 import type {PDFDocument, PDFRef} from 'pdf-lib';
-import {AppError} from '../../domain/AppError';
 import type {FontName} from '../../platform/adapters';
 import type {PrintFont, PrintFonts} from '../fonts';
 import type {PageElement, PngImage} from '../page';
 import type {PageResources} from './contentStream';
+import {embedImage} from './pdfImages';
 
 export interface EmbeddedResources extends PageResources {
   /** The resource dictionary that all pages share. */
@@ -15,39 +14,20 @@ async function embedFont(
   document: PDFDocument,
   {bytes, parsedFont}: PrintFont,
 ) {
-  // Reusing the parsed font keeps its decoded tables from one job to the next.
-  document.registerFontkit({create: () => parsedFont});
+  // pdf-lib shapes text with `layout`. This one maps each character to its glyph, as Skia does, so no ligature forms.
+  const unshapedFont = Object.assign(Object.create(parsedFont), {
+    layout: (text: string) => ({glyphs: parsedFont.glyphsForString(text)}),
+  });
+  document.registerFontkit({create: () => unshapedFont});
   const font = await document.embedFont(bytes, {subset: true});
   const codesByText = new Map<string, string>();
 
-  // One character at a time, so that no ligature forms.
   function encodeText(text: string): string {
-    let codes = codesByText.get(text);
-    if (codes === undefined) {
-      const characters = [...text];
-      codes =
-        characters.length === 1
-          ? font.encodeText(text).asString()
-          : characters.map(encodeText).join('');
-      codesByText.set(text, codes);
-    }
+    const codes = codesByText.get(text) ?? font.encodeText(text).asString();
+    codesByText.set(text, codes);
     return codes;
   }
   return {ref: font.ref, encodeText};
-}
-
-async function embedImage(
-  document: PDFDocument,
-  {pngBase64}: PngImage,
-): Promise<PDFRef> {
-  try {
-    return (await document.embedPng(fromBase64(pngBase64))).ref;
-  } catch (error) {
-    throw new AppError(
-      'printing.errors.imageUnreadable',
-      `pngBase64 cannot be decoded: ${error}`,
-    );
-  }
 }
 
 /** Embeds each font and image that `elements` use, once. */
@@ -72,7 +52,7 @@ export async function embedResources(
     } else if (element.type === 'image' && !imageNames.has(element.image)) {
       const name = `image${imageNames.size}`;
       imageNames.set(element.image, name);
-      dictionary.XObject[name] = await embedImage(document, element.image);
+      dictionary.XObject[name] = embedImage(document.context, element.image);
     }
   }
   return {

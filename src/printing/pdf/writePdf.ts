@@ -1,3 +1,4 @@
+import {Duplex, PDFDocument, PDFName, PrintScaling} from 'pdf-lib';
 import type {Calibration} from '../calibration';
 import type {PrintFonts} from '../fonts';
 import {PAGE_HEIGHT, PAGE_WIDTH, type Page} from '../page';
@@ -19,13 +20,6 @@ export async function writePdf(
   pages: readonly Page[],
   {title, fonts, calibration, onProgress}: PdfOptions,
 ): Promise<Uint8Array> {
-  // Required here rather than imported, so that the library is not evaluated at launch.
-  const {
-    Duplex,
-    PDFDocument,
-    PDFName,
-    PrintScaling,
-  }: typeof import('pdf-lib') = require('pdf-lib');
   const document = await PDFDocument.create({updateMetadata: false});
   document.setTitle(title);
   const preferences = document.catalog.getOrCreateViewerPreferences();

@@ -7,6 +7,7 @@ import type {SheetFeed} from '../../printing/pagination';
 import {getCheckPaper} from '../../printing/paper';
 import {listCategories} from '../categories';
 import type {ServiceContext} from '../context';
+import {syncBeforePrinting} from '../sync/syncBeforePrinting';
 import {
   applyPaperNumbers,
   readCheckSelection,
@@ -35,7 +36,7 @@ export interface CheckJobRequest {
 }
 
 export interface CheckJobPreview extends JobPages {
-  request: CheckJobRequest & {feed: SheetFeed};
+  request: CheckJobRequest;
   account: Account;
   /** With the numbers that are on the paper. */
   checks: NumberedCheck[];
@@ -104,7 +105,7 @@ export async function previewChecks(
       context,
       await buildPrintJob(context, records, feed),
     )),
-    request: {...request, feed},
+    request,
     warnings: await context.database.read(sql =>
       findCheckWarnings(sql, account.id, checks),
     ),
@@ -127,6 +128,7 @@ export function printChecks(
   return submitPrintJob(
     context,
     async () => {
+      await syncBeforePrinting(context);
       const records = await readJobRecords(context, preview.request);
       if (serializeRecords(records) !== serializeRecords(preview)) {
         throw new AppError(
@@ -137,7 +139,7 @@ export function printChecks(
       const {account, checks} = records;
       const issuedChecks = await filterIssuedChecks(context, checks);
       return {
-        job: await buildPrintJob(context, records, preview.request.feed),
+        job: await buildPrintJob(context, records, preview.feed),
         recordSubmission: async ({isVoid}) => {
           const printedAt = await markChecksPrinted(
             context,

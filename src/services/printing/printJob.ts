@@ -9,7 +9,6 @@ import {
   type SheetFeed,
 } from '../../printing/pagination';
 import type {Paper} from '../../printing/paper';
-import {writePdf} from '../../printing/pdf/writePdf';
 import {addVoidMark} from '../../printing/watermark';
 import {defineContextState, type ServiceContext} from '../context';
 import {isUnlocked} from '../entitlement';
@@ -28,7 +27,7 @@ export interface PrintJob {
   testCalibration?: Calibration;
 }
 
-export interface JobPages {
+export interface JobPages extends Pick<PrintJob, 'paper' | 'feed'> {
   /** The sheets of stock, then the plain sheets. */
   pages: Page[];
   stockSheetCount: number;
@@ -68,6 +67,8 @@ export async function composeJobPages(
   const stockPages = paginateItems(items.map(markItem), paper.geometry, feed);
   const plainPages = paginateItems(copyItems.map(markItem), paper.geometry);
   return {
+    paper,
+    feed,
     pages: [...stockPages, ...plainPages],
     stockSheetCount: stockPages.length,
     plainSheetCount: plainPages.length,
@@ -95,6 +96,10 @@ async function runJob(
   interaction: PrintInteraction,
 ): Promise<JobResult> {
   const {pages, isVoid} = await composeJobPages(context, job);
+  // Required here rather than imported, so that pdf-lib is not evaluated at launch.
+  const {
+    writePdf,
+  }: typeof import('../../printing/pdf/writePdf') = require('../../printing/pdf/writePdf');
   const pdfBytes = await writePdf(pages, {
     title: job.name,
     fonts: await getPrintFonts(context),
