@@ -1,10 +1,20 @@
 export const server = {
-  errors: {
-    notConfigured:
-      'No server address is set. Add one in Settings, under Backup & Sync.',
+  address: 'Server address',
+  notSet: 'Not set',
+  placeholder: 'https://sync.example.com',
+  hint: 'Sync, server backups and supply orders go to this server.',
+  hintWithDefault:
+    'Sync, server backups and supply orders go to this server. Leave it empty to use the standard one.',
+  validation: {
     invalidAddress: 'Enter an address like https://sync.example.com',
     insecureAddress:
       'The address must start with https:// so that your data travels encrypted.',
+  },
+  errors: {
+    notConfigured:
+      'No server address is set. Add one in Settings, under Backup & Sync.',
+    invalidAddress: '$t(server.validation.invalidAddress)',
+    insecureAddress: '$t(server.validation.insecureAddress)',
     addressLocked: 'Disconnect this device before changing the server.',
     offline: 'You’re offline. Connect to the internet and try again.',
     unreachable:

@@ -56,9 +56,7 @@ export function restoreBackup(
     await context.database.write(async sql => {
       await skipAllUsedCheckNos(sql);
       const current = await selectSnapshot(sql);
-      if (current.account.length > 0) {
-        await writeLocalBackup(context, 'safety', current);
-      }
+      await writeLocalBackup(context, 'safety', current);
       const restored = buildRestoredRecords(file, current);
 
       async function prepareWrites<Type extends RecordType>(

@@ -1,5 +1,5 @@
-import {AppError} from '../../domain/AppError';
 import type {ServiceContext} from '../context';
+import {reportUnexpectedError} from '../errorReports';
 import {canRunJobs} from './jobRunner';
 import {synchronizeRecords} from './synchronizeRecords';
 
@@ -12,9 +12,7 @@ async function syncIfPossible(context: ServiceContext): Promise<boolean> {
     return true;
   } catch (error) {
     // The caller goes on with the local data. The queue retries, and shows the cause.
-    if (!(error instanceof AppError)) {
-      context.adapters.crashReporter.reportError(error);
-    }
+    reportUnexpectedError(context, error);
     return false;
   }
 }

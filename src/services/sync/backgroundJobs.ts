@@ -1,5 +1,6 @@
 import {createDailyBackup} from '../backup/createBackup';
 import type {ServiceContext} from '../context';
+import {reportUnexpectedError} from '../errorReports';
 import {getNextRunDelayMs, runSyncJobs} from './jobRunner';
 
 /** Collects a run of edits into one sync. */
@@ -21,7 +22,7 @@ export function startBackgroundJobs(context: ServiceContext): BackgroundJobs {
   let isStopped = false;
 
   function reportError(error: unknown): void {
-    context.adapters.crashReporter.reportError(error);
+    reportUnexpectedError(context, error);
   }
 
   /** A pending timer keeps its deadline, so that a stream of events cannot postpone it forever. */

@@ -7,6 +7,7 @@ import {createTaskQueue} from '../../domain/taskQueue';
 import {describeError} from '../../locales/describeError';
 import {uploadBackup} from '../backup/serverBackups';
 import {defineContextState, type ServiceContext} from '../context';
+import {reportUnexpectedError} from '../errorReports';
 import {readSyncCredential} from '../server/credential';
 import {
   clearJobFailures,
@@ -38,9 +39,7 @@ async function runJob(context: ServiceContext, job: QueuedJob): Promise<void> {
       ? synchronizeRecords(context)
       : uploadBackup(context, job.fileName));
   } catch (error) {
-    if (!(error instanceof AppError)) {
-      context.adapters.crashReporter.reportError(error);
-    }
+    reportUnexpectedError(context, error);
     const failure = {
       code: error instanceof AppError ? error.code : null,
       message: describeError(error),

@@ -56,7 +56,6 @@ export async function joinDataSet(
     throw new AppError(
       'sync.errors.malformedCode',
       `The code does not have ${PAIRING_CODE_LENGTH} valid symbols`,
-      {length: PAIRING_CODE_LENGTH},
     );
   }
   const credential = {serverUrl: await getServerUrl(context), code};

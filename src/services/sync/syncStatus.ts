@@ -27,13 +27,10 @@ export interface SyncStatus {
   reviewItemCount: number;
 }
 
-async function getCondition(
+async function getPairedCondition(
   context: ServiceContext,
   {progress, jobs, unsentRecordCount}: Omit<SyncStatus, 'condition'>,
 ): Promise<SyncCondition> {
-  if (!(await readSyncCredential(context))) {
-    return 'unpaired';
-  }
   if (isCodeRefused(jobs)) {
     return 'codeRefused';
   }
@@ -52,13 +49,21 @@ async function getCondition(
 export async function getSyncStatus(
   context: ServiceContext,
 ): Promise<SyncStatus> {
+  const isPaired = (await readSyncCredential(context)) !== null;
   const status = {
     serverUrl: await getServerUrl(context),
     lastSyncAt: await lastSyncSetting.read(context),
-    unsentRecordCount: await context.database.read(countUnsentRecords),
+    unsentRecordCount: isPaired
+      ? await context.database.read(countUnsentRecords)
+      : 0,
     reviewItemCount: await context.database.read(countReviewItems),
-    jobs: await jobQueueSetting.read(context),
+    jobs: isPaired ? await jobQueueSetting.read(context) : [],
     progress: getSyncProgress(context),
   };
-  return {...status, condition: await getCondition(context, status)};
+  return {
+    ...status,
+    condition: isPaired
+      ? await getPairedCondition(context, status)
+      : 'unpaired',
+  };
 }

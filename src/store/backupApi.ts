@@ -1,0 +1,48 @@
+import type {Backup} from '../domain/sync/protocol';
+import {
+  listLocalBackups,
+  type LocalBackup,
+} from '../services/backup/localBackups';
+import {listServerBackups} from '../services/backup/serverBackups';
+import {
+  readSyncCredential,
+  type PairingCredential,
+} from '../services/server/credential';
+import {getSyncReview, type SyncReview} from '../services/sync/syncReview';
+import {getSyncStatus, type SyncStatus} from '../services/sync/syncStatus';
+import {createQueryFn, localApi, remoteApi} from './api';
+
+export const {
+  useLocalBackupsQuery,
+  useSyncCredentialQuery,
+  useSyncReviewQuery,
+  useSyncStatusQuery,
+} = localApi.injectEndpoints({
+  endpoints: build => ({
+    localBackups: build.query<LocalBackup[], void>({
+      queryFn: createQueryFn(listLocalBackups),
+      providesTags: ['backups'],
+    }),
+    syncCredential: build.query<PairingCredential | null, void>({
+      queryFn: createQueryFn(readSyncCredential),
+      providesTags: ['ledger', 'device'],
+    }),
+    syncReview: build.query<SyncReview, void>({
+      queryFn: createQueryFn(getSyncReview),
+      providesTags: ['ledger'],
+    }),
+    syncStatus: build.query<SyncStatus, void>({
+      queryFn: createQueryFn(getSyncStatus),
+      providesTags: ['ledger', 'device', 'sync'],
+    }),
+  }),
+});
+
+export const {useServerBackupsQuery} = remoteApi.injectEndpoints({
+  endpoints: build => ({
+    serverBackups: build.query<Backup[], void>({
+      queryFn: createQueryFn(listServerBackups),
+      providesTags: ['backups'],
+    }),
+  }),
+});
