@@ -37,6 +37,10 @@ export function AppButton({
   return (
     <Button
       type="clear"
+      aria-label={title}
+      onPress={() => onPress()}
+      loading={isLoading}
+      loadingProps={{color: colors[content]}}
       disabled={disabled}
       radius={radius.card}
       containerStyle={styles.container}

@@ -37,10 +37,8 @@ export function ScreenFrame({
       <View
         style={[
           styles.body,
-          {
-            maxWidth: isWide ? sizes.page : sizes.column,
-            paddingTop: isInTab ? insets.top : 0,
-          },
+          {maxWidth: isWide ? sizes.page : sizes.column},
+          isInTab && {paddingTop: insets.top},
           horizontalInsets,
           !footer && bottomInset,
         ]}>
