@@ -132,6 +132,14 @@ export async function openTab(
   await page.getByRole('tab', {name}).click();
 }
 
+/** Opens the register of the account whose name starts with `name`. */
+export async function openAccount(page: Page, name: string): Promise<void> {
+  await page
+    .getByRole('button', {name: new RegExp(`^${name}`)})
+    .first()
+    .click();
+}
+
 export async function fillFields(
   page: Page,
   textByLabel: Record<string, string>,

@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import {useTranslation} from 'react-i18next';
 import {Icon, type IconName} from '../components/Icon';
+import {AccountsScreen} from '../screens/accounts/AccountsScreen';
 import {SettingsScreen} from '../screens/settings/SettingsScreen';
 import {useColors} from '../theme/theme';
 import {fontSize} from '../theme/tokens';
@@ -33,6 +34,14 @@ export function TabNavigator() {
         tabBarLabelStyle: {fontSize: fontSize.caption},
         tabBarAllowFontScaling: false,
       }}>
+      <Tab.Screen
+        name="Accounts"
+        component={AccountsScreen}
+        options={getTabOptions(
+          t('common.tabs.accounts'),
+          'account-balance-wallet',
+        )}
+      />
       <Tab.Screen
         name="Settings"
         component={SettingsScreen}

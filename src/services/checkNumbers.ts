@@ -10,6 +10,8 @@ import {reviseRecord} from '../domain/revisions';
 import type {SqlDriver} from '../platform/adapters';
 import type {ServiceContext} from './context';
 
+export type {CheckNoRange};
+
 /** Returns the number that the account's next check takes. */
 export function getNextCheckNo(
   sql: SqlDriver,

@@ -1,1 +1,83 @@
-export const accounts = {} as const;
+export const accounts = {
+  totalBalance: 'Total balance',
+  accountCount_one: '{{count}} account',
+  accountCount_other: '{{count}} accounts',
+  add: 'Add account',
+  kinds: {personal: 'Personal', business: 'Business'},
+  kindAndSuffix: '{{kind}} ···· {{suffix}}',
+  cleared: 'Cleared',
+  nextCheck: 'Next check',
+  empty: {
+    title: 'Add your first account',
+    message:
+      'Keep your checkbook here, and print real checks on your own printer.',
+    enterCode: 'Enter a pairing code',
+    restoreFile: 'Restore a backup file',
+  },
+  edit: {
+    newTitle: 'New account',
+    title: 'Edit account',
+    groups: {
+      account: 'Account',
+      owner: 'Name and address',
+      bank: 'Bank',
+      paper: 'Check paper',
+      optional: 'Optional bank details',
+    },
+    kind: 'Account type',
+    name: 'Account name',
+    namePlaceholder: 'Household checking',
+    openingBalance: 'Opening balance',
+    openingBalanceHint: 'The balance before your first entry here',
+    changeSign: 'Switch between positive and negative',
+    ownerLine1: 'Name on checks',
+    ownerLine2: 'Second name',
+    ownerLine2Hint: 'For a joint account',
+    address: 'Address',
+    addressPlaceholder: 'Street\nCity, state and ZIP',
+    bankName: 'Bank name',
+    bankAddress: 'Bank address',
+    routing: 'Routing number',
+    accountNo: 'Account number',
+    routingShort: 'Routing, 9 digits',
+    accountNoShort: 'Account',
+    accountNoHint: 'Include any zeros at the start',
+    numbersHint: 'Copy both numbers from the bottom of a check from your bank.',
+    fractionalRouting: 'Bank fraction',
+    fractionalRoutingHint:
+      'Near the top right of your checks, like 70-5678/1234',
+    depositRouting: 'Deposit slip routing number',
+    depositRoutingHint: 'Only if your deposit slips show a different number',
+    nextCheckNo: 'Next check number',
+    size: 'Check size',
+    sizes: {
+      personal: 'Personal (6 in wide)',
+      business: 'Business (8½ in wide)',
+    },
+    format: 'Paper',
+    formats: {
+      standard: 'Blank check paper',
+      preprinted: 'Pre-printed, no lines',
+      preprintedLined: 'Pre-printed, with lines',
+    },
+    formatHints: {
+      standard:
+        'Checkwright prints the whole check, with the bank numbers along the bottom.',
+      preprinted:
+        'The paper already has your name and bank numbers. Checkwright adds the details and their lines.',
+      preprintedLined:
+        'The paper already has your name, bank numbers and lines. Checkwright fills it in.',
+    },
+    perPage: 'Checks per page',
+    perPageOptions: {3: '3 per page (recommended)', 1: '1 per page'},
+    printCopy: 'Print a copy for my records',
+    printCopyHint: 'Adds a page marked COPY',
+    delete: 'Delete account',
+    deleteTitle: 'Delete {{name}}?',
+    deleteMessage:
+      'This also deletes all of its entries, favorites and deposit slips, here and on any paired device.',
+  },
+  validation: {
+    micrOrder: 'Choose the line that matches a check from your bank',
+  },
+} as const;

@@ -1,4 +1,7 @@
 import type {IsoDate} from '../../domain/records';
+import {AccountEditScreen} from '../../screens/accountEdit/AccountEditScreen';
+import {RegisterScreen} from '../../screens/register/RegisterScreen';
+import {TransactionEditScreen} from '../../screens/transactionEdit/TransactionEditScreen';
 import type {ScreenDefinitions} from '../screenDefinitions';
 
 export type CheckbookRoutes = {
@@ -13,4 +16,11 @@ export type CheckbookRoutes = {
   };
 };
 
-export const checkbookScreens: ScreenDefinitions<CheckbookRoutes> = {};
+export const checkbookScreens: ScreenDefinitions<CheckbookRoutes> = {
+  AccountEdit: {component: AccountEditScreen, titleKey: 'accounts.edit.title'},
+  Register: {component: RegisterScreen, titleKey: 'register.title'},
+  TransactionEdit: {
+    component: TransactionEditScreen,
+    titleKey: 'transactions.title',
+  },
+};

@@ -1,0 +1,13 @@
+import type {AccountSummary} from '../../services/accounts';
+import type {RegisterView} from './RegisterButtons';
+import {RegisterList} from './RegisterList';
+
+export function RegisterContent({
+  summary,
+  view,
+}: {
+  summary: AccountSummary;
+  view: RegisterView;
+}) {
+  return view === 'list' ? <RegisterList summary={summary} /> : null;
+}
