@@ -11,15 +11,22 @@ import {ToastHost} from './src/components/Toast';
 import {i18n} from './src/locales/i18n';
 import {RootNavigator} from './src/navigation/RootNavigator';
 import type {PlatformAdapters} from './src/platform/adapters';
+import {LockGate} from './src/screens/lock/LockGate';
 import {StartupGate} from './src/screens/startup/StartupGate';
+import {useBackgroundJobs} from './src/store/useBackgroundJobs';
+import {useEntitlementRefresh} from './src/store/useEntitlementRefresh';
 
 function Checkbook() {
+  useBackgroundJobs();
+  useEntitlementRefresh();
   return (
     <StoredThemeProvider>
-      <DialogProvider>
-        <RootNavigator />
-      </DialogProvider>
-      <ToastHost />
+      <LockGate>
+        <DialogProvider>
+          <RootNavigator />
+        </DialogProvider>
+        <ToastHost />
+      </LockGate>
     </StoredThemeProvider>
   );
 }

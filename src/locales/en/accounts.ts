@@ -39,8 +39,9 @@ export const accounts = {
     bankAddress: 'Bank address',
     routing: 'Routing number',
     accountNo: 'Account number',
-    routingShort: 'Routing, 9 digits',
+    routingShort: 'Routing',
     accountNoShort: 'Account',
+    checkNoShort: 'Check',
     accountNoHint: 'Include any zeros at the start',
     numbersHint: 'Copy both numbers from the bottom of a check from your bank.',
     fractionalRouting: 'Bank fraction',
@@ -68,8 +69,9 @@ export const accounts = {
       preprintedLined:
         'The paper already has your name, bank numbers and lines. Checkwright fills it in.',
     },
-    perPage: 'Checks per page',
-    perPageOptions: {3: '3 per page (recommended)', 1: '1 per page'},
+    checksPerPage: 'Checks per page',
+    perPage_one: '1 per page',
+    perPage_other: '{{count}} per page (recommended)',
     printCopy: 'Print a copy for my records',
     printCopyHint: 'Adds a page marked COPY',
     delete: 'Delete account',
@@ -77,7 +79,5 @@ export const accounts = {
     deleteMessage:
       'This also deletes all of its entries, favorites and deposit slips, here and on any paired device.',
   },
-  validation: {
-    micrOrder: 'Choose the line that matches a check from your bank',
-  },
+  validation: {micrOrder: 'Choose the one that matches your checks'},
 } as const;

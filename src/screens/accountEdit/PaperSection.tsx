@@ -1,7 +1,10 @@
 import {useFormikContext} from 'formik';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {PickerField} from '../../components/form/PickerField';
 import {SwitchField} from '../../components/form/SwitchField';
+import {useFormField} from '../../components/form/useFormField';
+import {MicrOrderField} from '../../components/printing/MicrOrderField';
 import {Section} from '../../components/Section';
 import {
   CHECK_FORMATS,
@@ -9,6 +12,26 @@ import {
   CHECKS_PER_PAGE,
 } from '../../domain/records';
 import type {AccountValues} from './accountValues';
+
+function BoundMicrOrderField() {
+  const {routing, accountNo, nextCheckNo} =
+    useFormikContext<AccountValues>().values;
+  const {viewRef, value, setValue, error} = useFormField<MicrOrder | null>(
+    'micrOrder',
+  );
+  return (
+    <View ref={viewRef} collapsable={false}>
+      <MicrOrderField
+        routing={routing}
+        accountNo={accountNo}
+        checkNo={Number(nextCheckNo)}
+        value={value}
+        onChange={setValue}
+        error={error}
+      />
+    </View>
+  );
+}
 
 export function PaperSection() {
   const {t} = useTranslation();
@@ -35,13 +58,15 @@ export function PaperSection() {
       />
       <PickerField
         name="perPage"
-        label={t('accounts.edit.perPage')}
+        label={t('accounts.edit.checksPerPage')}
         icon="table-rows"
         options={CHECKS_PER_PAGE.map(value => ({
           value,
-          label: t(`accounts.edit.perPageOptions.${value}`),
+          label: t('accounts.edit.perPage', {count: value}),
         }))}
       />
+      <PaperDrawing paper={values} />
+      {isPersonalStandard(values) && <BoundMicrOrderField />}
       {values.size === 'business' && (
         <SwitchField
           name="printCopy"

@@ -6,13 +6,17 @@ import {Screen} from '../../components/Screen';
 import {Section} from '../../components/Section';
 import {TabHeader} from '../../components/TabHeader';
 import {useAppNavigation} from '../../navigation/routes';
+import {useIsUnlockedQuery} from '../../store/purchaseApi';
 import {useServiceContext} from '../../store/ServiceProvider';
+import {BackupSyncSettingRow} from '../backup/BackupSyncSettingRow';
+import {LockSettingRow} from '../lock/LockSettingRow';
 import {ThemeSettingRow} from './ThemeSettingRow';
 
 export function SettingsScreen() {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const {adapters} = useServiceContext();
+  const {data: isUnlocked} = useIsUnlockedQuery();
   return (
     <Screen isWide>
       <TabHeader title={t('common.tabs.settings')} />
@@ -20,11 +24,7 @@ export function SettingsScreen() {
         left={
           <>
             <Section title={t('settings.checkbook')}>
-              <ListRow
-                icon="cloud-sync"
-                title="Backup & Sync"
-                onPress={() => navigation.navigate('BackupSync')}
-              />
+              <BackupSyncSettingRow />
               <ListRow
                 icon="category"
                 title={t('settings.categories')}
@@ -40,6 +40,11 @@ export function SettingsScreen() {
               <ListRow
                 icon="verified"
                 title={t('settings.unlock')}
+                value={
+                  isUnlocked === undefined
+                    ? undefined
+                    : t(isUnlocked ? 'settings.unlocked' : 'settings.locked')
+                }
                 onPress={() => navigation.navigate('Unlock')}
               />
               <ListRow
@@ -57,6 +62,7 @@ export function SettingsScreen() {
         }
         right={
           <Section title={t('settings.device')}>
+            <LockSettingRow />
             <ThemeSettingRow />
           </Section>
         }
