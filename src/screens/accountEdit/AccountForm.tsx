@@ -3,6 +3,8 @@ import {AppButton} from '../../components/AppButton';
 import {Columns} from '../../components/Columns';
 import {FormScreen} from '../../components/form/FormScreen';
 import {useAppForm} from '../../components/form/useAppForm';
+import {LiveCheck} from '../../components/printing/LiveCheck';
+import {useIsTablet} from '../../components/useIsTablet';
 import {useScreenHeader} from '../../components/useScreenHeader';
 import type {Account} from '../../domain/records';
 import {useAppNavigation} from '../../navigation/routes';
@@ -26,14 +28,17 @@ interface Props {
   images: AccountImages;
 }
 
-export function AccountForm({account}: Props) {
+export function AccountForm({account, images: storedImages}: Props) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
+  const isTablet = useIsTablet();
   const form = useAppForm({
     initialValues: toAccountValues(account ?? NEW_ACCOUNT_FIELDS),
     findIssues: findAccountIssues,
   });
   const fields = parseAccountValues(form.values);
+  const images = {...storedImages, ...form.values.images};
+  const liveCheck = <LiveCheck account={fields} images={images} />;
   useScreenHeader({
     title: t(account ? 'accounts.edit.title' : 'accounts.edit.newTitle'),
   });
@@ -64,6 +69,7 @@ export function AccountForm({account}: Props) {
       <Columns
         left={
           <>
+            {!isTablet && liveCheck}
             <AccountSection />
             <OwnerSection />
             <BankSection />
@@ -71,6 +77,7 @@ export function AccountForm({account}: Props) {
         }
         right={
           <>
+            {isTablet && liveCheck}
             <PaperSection />
             <OptionalBankSection />
             {account && (

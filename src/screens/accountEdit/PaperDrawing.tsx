@@ -3,12 +3,13 @@ import {StyleSheet, View} from 'react-native';
 import Svg, {G, Rect} from 'react-native-svg';
 import {AppText} from '../../components/AppText';
 import type {Account} from '../../domain/records';
+import {PAGE_HEIGHT, PAGE_WIDTH} from '../../printing/page';
 import {getStockGeometry} from '../../printing/stockGeometry';
 import {lightPalette} from '../../theme/palette';
 import {spacing} from '../../theme/tokens';
 
-// In points of the printed sheet.
-const SHEET = {width: 612, height: 792};
+const SHEET = {width: PAGE_WIDTH, height: PAGE_HEIGHT};
+/** In points of the printed sheet. */
 const CHECK_INSET = 18;
 const DRAWING_SCALE = 0.12;
 

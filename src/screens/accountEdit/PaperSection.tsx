@@ -6,12 +6,15 @@ import {SwitchField} from '../../components/form/SwitchField';
 import {useFormField} from '../../components/form/useFormField';
 import {MicrOrderField} from '../../components/printing/MicrOrderField';
 import {Section} from '../../components/Section';
+import {isPersonalStandard} from '../../domain/accountRules';
 import {
   CHECK_FORMATS,
   CHECK_SIZES,
   CHECKS_PER_PAGE,
+  type MicrOrder,
 } from '../../domain/records';
 import type {AccountValues} from './accountValues';
+import {PaperDrawing} from './PaperDrawing';
 
 function BoundMicrOrderField() {
   const {routing, accountNo, nextCheckNo} =

@@ -50,8 +50,9 @@ function AccountsContent({summaries}: {summaries: AccountSummary[]}) {
 }
 
 export function AccountsScreen() {
+  const query = useAccountSummariesQuery();
   return (
-    <QueryView query={useAccountSummariesQuery()}>
+    <QueryView query={query}>
       {summaries => <AccountsContent summaries={summaries} />}
     </QueryView>
   );

@@ -6,6 +6,7 @@ import {DateField} from '../../components/form/DateField';
 import {FormScreen} from '../../components/form/FormScreen';
 import {useAppForm} from '../../components/form/useAppForm';
 import {Notice} from '../../components/Notice';
+import {LiveCheck} from '../../components/printing/LiveCheck';
 import {Section} from '../../components/Section';
 import {showToast} from '../../components/Toast';
 import {KindField} from '../../components/transactionForm/KindField';
@@ -15,6 +16,7 @@ import {parsePaymentValues} from '../../components/transactionForm/paymentValues
 import {SplitsSection} from '../../components/transactionForm/SplitsSection';
 import {MemoField} from '../../components/transactionForm/textFields';
 import {useTransactionActions} from '../../components/transactionList/useTransactionActions';
+import {useIsTablet} from '../../components/useIsTablet';
 import {useScreenHeader} from '../../components/useScreenHeader';
 import type {IsoDate, Transaction} from '../../domain/records';
 import {transactionFieldsSchema} from '../../domain/schemas/transactionSchema';
@@ -39,6 +41,7 @@ export function TransactionForm({
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const {confirmChange} = useTransactionActions();
+  const isTablet = useIsTablet();
   const {account, transaction} = data;
   const saveAsFavorite = useSaveFavorite(account.id);
   const form = useAppForm({
@@ -141,6 +144,13 @@ export function TransactionForm({
         }
         right={
           <>
+            {kind === 'check' && isTablet && (
+              <LiveCheck
+                account={account}
+                images={data.images}
+                check={fields}
+              />
+            )}
             {kind === 'check' && <CheckSection checkNoRange={checkNoRange} />}
             <TransactionActionsSection
               transaction={transaction}
