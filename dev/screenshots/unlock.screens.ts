@@ -6,7 +6,7 @@ defineScreens(
   {standIns: {purchase: 'unavailable'}},
   async (page, captureScreen) => {
     await openTab(page, 'Settings');
-    await clickButton(page, /^(Unlock|Full version)/);
+    await clickButton(page, /^Unlock/);
     await captureScreen('unlock-unavailable');
 
     await setStandIns(page, {purchase: 'purchased'});

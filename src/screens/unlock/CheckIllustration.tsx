@@ -14,6 +14,7 @@ const VOID_LETTERS =
   'M30 34l11 30 11-30M74 34a12 15 0 1 0 0 30a12 15 0 1 0 0-30M99 34v30M113 34v30h6a15 15 0 0 0 0-30z';
 
 function Check({transform, isVoid}: {transform: string; isVoid: boolean}) {
+  const textColor = isVoid ? divider : ink;
   return (
     <G
       transform={transform}
@@ -29,7 +30,11 @@ function Check({transform, isVoid}: {transform: string; isVoid: boolean}) {
         strokeWidth={0.6}
       />
       <Rect x={126} y={30} width={38} height={14} rx={2} stroke={primary} />
-      <Path d="M14 37h54M133 37h24M14 49h92" stroke={ink} strokeWidth={2.5} />
+      <Path
+        d="M14 37h54M133 37h24M14 49h92"
+        stroke={textColor}
+        strokeWidth={2.5}
+      />
       <Path
         d="M112 69c8-14 11-10 6 0c6-8 8-6 8-1c5-6 7-4 8 0c7-4 14-3 24-3"
         stroke={primary}
@@ -37,7 +42,7 @@ function Check({transform, isVoid}: {transform: string; isVoid: boolean}) {
       />
       <Path
         d="M12 78h24m6 0h34m6 0h18"
-        stroke={ink}
+        stroke={textColor}
         strokeWidth={5}
         strokeDasharray="2.5 1.5"
         strokeLinecap="butt"

@@ -1,9 +1,11 @@
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Columns} from '../../components/Columns';
 import {ListRow} from '../../components/ListRow';
 import {Section} from '../../components/Section';
+import {useIsTablet} from '../../components/useIsTablet';
 import {spacing} from '../../theme/tokens';
 import {CheckIllustration} from './CheckIllustration';
 
@@ -13,12 +15,19 @@ const BENEFITS = [
   {name: 'devices', icon: 'devices'},
 ] as const;
 
+interface Props {
+  isUnlocked: boolean;
+  /** Shown under the benefits. */
+  children?: ReactNode;
+}
+
 /** What the purchase gives. */
-export function UnlockSummary({isUnlocked}: {isUnlocked: boolean}) {
+export function UnlockSummary({isUnlocked, children}: Props) {
   const {t} = useTranslation();
+  const isTablet = useIsTablet();
   const state = isUnlocked ? 'unlocked' : 'locked';
   return (
-    <View style={styles.summary}>
+    <View style={isTablet && styles.centered}>
       <Columns
         left={<CheckIllustration isUnlocked={isUnlocked} />}
         right={
@@ -41,6 +50,7 @@ export function UnlockSummary({isUnlocked}: {isUnlocked: boolean}) {
                 />
               ))}
             </Section>
+            {children}
           </>
         }
       />
@@ -49,6 +59,6 @@ export function UnlockSummary({isUnlocked}: {isUnlocked: boolean}) {
 }
 
 const styles = StyleSheet.create({
-  summary: {marginVertical: 'auto'},
+  centered: {marginVertical: 'auto'},
   texts: {gap: spacing.xs, paddingHorizontal: spacing.xs},
 });
