@@ -16,7 +16,7 @@ export function selectWaitingChecks(sql: SqlDriver): Promise<Transaction[]> {
   );
 }
 
-/** Returns the checks of the latest `jobCount` print jobs: the newest job first, each in number order. */
+/** Returns the uncleared checks of the latest `jobCount` print jobs: the newest job first, each in number order. */
 export function selectRecentlyPrintedChecks(
   sql: SqlDriver,
   jobCount: number,
@@ -26,7 +26,7 @@ export function selectRecentlyPrintedChecks(
   return selectRecords(
     sql,
     'transaction',
-    `${printedChecks} AND printedAt IN (
+    `${printedChecks} AND state = 'printed' AND printedAt IN (
        SELECT DISTINCT printedAt FROM transactions ${printedChecks} ORDER BY printedAt DESC LIMIT ?
      ) ORDER BY printedAt DESC, checkNo`,
     [jobCount],

@@ -16,9 +16,9 @@ import type {ServiceContext} from './context';
 
 // About 300 dpi at the largest printed size. Every print job decodes the PNG in JavaScript, so more pixels cost time.
 export const MAX_IMAGE_SIZES: Record<ImageRole, PixelSize> = {
-  logo: {width: 360, height: 240},
-  bankLogo: {width: 240, height: 150},
-  signature: {width: 900, height: 180},
+  logo: {width: 240, height: 200},
+  bankLogo: {width: 140, height: 140},
+  signature: {width: 840, height: 180},
 };
 
 /** Opens the photo picker and converts the photo for `role`. Returns `null` on cancel. */

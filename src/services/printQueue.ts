@@ -22,7 +22,7 @@ export interface PrintedJob extends AccountChecks {
 export interface PrintQueue {
   /** In account name order. */
   waiting: AccountChecks[];
-  /** Newest first. Void checks are left out. */
+  /** Newest first. Void and cleared checks cannot be reprinted, so they are left out. */
   recentJobs: PrintedJob[];
 }
 

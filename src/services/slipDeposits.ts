@@ -37,19 +37,6 @@ export async function findSlipDeposits(
     .map(deposit => (countsInBalance(deposit) ? deposit : null));
 }
 
-export function describeSlipContents({
-  cash,
-  items,
-}: Pick<DepositSlip, 'cash' | 'items'>): string {
-  if (items.length === 0) {
-    return i18n.t('depositSlips.cash');
-  }
-  return i18n.t(
-    cash > 0 ? 'depositSlips.cashAndChecks' : 'depositSlips.checkCount',
-    {count: items.length},
-  );
-}
-
 /** Adds the slip's deposit to the register unless it is there already, and returns the deposit's id. */
 export async function writeSlipDeposit(
   sql: SqlDriver,
