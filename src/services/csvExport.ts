@@ -8,6 +8,7 @@ import {indexById} from '../domain/collections';
 import {CSV_HEADER, formatCsvRows} from '../domain/csvFormat';
 import {buildCsvRow} from '../domain/csvRows';
 import {getLocalDate} from '../domain/dates';
+import {mapInSlices} from '../domain/mapInSlices';
 import type {IsoDate} from '../domain/records';
 import {normalizeSearchText} from '../domain/text';
 import {getSignedAmount} from '../domain/transactionRules';
@@ -60,7 +61,7 @@ function buildCsvFile(
       let runningBalance =
         openingBalance + (await selectNetBeforeRange(sql, id, scope));
       await visitTransactionPages(sql, id, scope, async transactions => {
-        const rows = transactions.map(transaction => {
+        const rows = await mapInSlices(transactions, transaction => {
           runningBalance += getSignedAmount(transaction);
           return buildCsvRow({
             transaction,
@@ -72,7 +73,6 @@ function buildCsvFile(
         chunks.push(formatCsvRows(rows));
         writtenRowCount += rows.length;
         onProgress?.(writtenRowCount);
-        await new Promise<void>(resolve => setTimeout(resolve, 0));
       });
     }
     const account = accounts.find(({id}) => id === scope.accountId);

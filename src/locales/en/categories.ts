@@ -1,7 +1,58 @@
 export const categories = {
+  title: 'Categories',
+  add: 'Add category',
+  newTitle: 'New category',
+  editTitle: 'Edit category',
+  name: 'Name',
+  kind: 'Kind of category',
+  kinds: {expense: 'Expense', income: 'Income'},
+  groups: {expense: 'Expenses', income: 'Income'},
+  icon: 'Icon',
+  color: 'Color',
+  colors: {
+    red: 'Red',
+    pink: 'Pink',
+    purple: 'Purple',
+    violet: 'Violet',
+    indigo: 'Indigo',
+    blue: 'Blue',
+    sky: 'Sky blue',
+    cyan: 'Cyan',
+    teal: 'Teal',
+    green: 'Green',
+    olive: 'Olive',
+    gold: 'Gold',
+    orange: 'Orange',
+    brown: 'Brown',
+    slate: 'Slate',
+  },
+  empty: {
+    title: 'No categories',
+    message: 'Add categories to see where your money goes.',
+  },
+  delete: {
+    action: 'Delete category',
+    title: 'Delete “{{name}}”?',
+    unusedMessage: 'No entry or favorite uses this category.',
+    transactionCount_one: '{{count}} entry',
+    transactionCount_other: '{{count}} entries',
+    favoriteCount_one: '{{count}} favorite',
+    favoriteCount_other: '{{count}} favorites',
+    usage: '{{transactions}} and {{favorites}}',
+    chooseReplacement: 'Move {{usage}} to',
+    reassignMessage:
+      '{{usage}} will move to “{{replacement}}”. This can’t be undone.',
+    reassign: 'Move and delete',
+    done: '“{{name}}” deleted',
+  },
+  validation: {
+    duplicateName: 'You already have a category named “{{name}}”',
+  },
   errors: {
     duplicateName: 'You already have a category named “{{name}}”.',
     inUse:
       'This category is in use. Choose another category for its entries first.',
+    noReplacement:
+      'This category is in use. Add another one to move its entries to.',
   },
 } as const;

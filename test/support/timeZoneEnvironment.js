@@ -1,0 +1,18 @@
+const ReactNativeEnvironment = require('./reactNativeEnvironment');
+
+/** Adds the global `setTimeZone(name)`. A test cannot assign `TZ` itself, because its `process.env` is a copy. */
+module.exports = class extends ReactNativeEnvironment {
+  originalTimeZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
+
+  async setup() {
+    await super.setup();
+    this.global.setTimeZone = name => {
+      process.env.TZ = name;
+    };
+  }
+
+  async teardown() {
+    process.env.TZ = this.originalTimeZone;
+    await super.teardown();
+  }
+};
