@@ -1,12 +1,6 @@
 import type {Account, Cents, CheckSize, ChecksPerPage} from '../records';
 
-export const PRODUCT_KINDS = [
-  'checkPaper',
-  'depositSlips',
-  'envelopes',
-] as const;
-
-export type ProductKind = (typeof PRODUCT_KINDS)[number];
+type ProductKind = 'checkPaper' | 'depositSlips' | 'envelopes';
 
 interface ProductSpecification {
   kind: ProductKind;

@@ -4,13 +4,17 @@ import {
   createOptionalTextSchema,
   idSchema,
   nameSchema,
+  positiveAmountSchema,
+  timestampSchema,
 } from '../schemas/fieldSchemas';
 import {createRule} from '../validation';
 import {SKUS} from './catalog';
 import {
   MAX_ITEM_QUANTITY,
+  ORDER_STATUSES,
   type DeliveryDetails,
   type OrderRequest,
+  type SupplyOrder,
 } from './orders';
 
 // The USPS codes of the states, DC, the territories and the military post offices.
@@ -62,17 +66,30 @@ const deliveryKeys = {
 
 export const deliveryDetailsSchema = Joi.object<DeliveryDetails>(deliveryKeys);
 
+const cartItemKeys = {
+  sku: createEnumSchema(SKUS).required(),
+  qty: Joi.number().integer().min(1).max(MAX_ITEM_QUANTITY).required(),
+};
+
 export const orderRequestSchema = Joi.object<OrderRequest>({
   id: idSchema.required(),
   items: Joi.array()
-    .items(
-      Joi.object({
-        sku: createEnumSchema(SKUS).required(),
-        qty: Joi.number().integer().min(1).max(MAX_ITEM_QUANTITY).required(),
-      }),
-    )
+    .items(Joi.object(cartItemKeys))
     .min(1)
     .unique('sku')
     .required(),
   ...deliveryKeys,
 }).required();
+
+export const supplyOrderSchema = Joi.object<SupplyOrder>({
+  id: idSchema.required(),
+  items: Joi.array()
+    .items(
+      Joi.object({...cartItemKeys, unitCents: positiveAmountSchema.required()}),
+    )
+    .required(),
+  ...deliveryKeys,
+  totalCents: positiveAmountSchema.required(),
+  status: createEnumSchema(ORDER_STATUSES).required(),
+  createdAt: timestampSchema.required(),
+});

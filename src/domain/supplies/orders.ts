@@ -3,7 +3,9 @@ import {CATALOG, type Sku} from './catalog';
 
 export const MAX_ITEM_QUANTITY = 99;
 
-export type OrderStatus = 'pending' | 'paid' | 'failed';
+export const ORDER_STATUSES = ['pending', 'paid', 'failed'] as const;
+
+export type OrderStatus = (typeof ORDER_STATUSES)[number];
 
 export interface CartItem {
   sku: Sku;
@@ -64,4 +66,20 @@ export function formatOrderNumber(orderId: string): string {
 export function formatAddressLines(address: ShippingAddress): string[] {
   const {name, line1, line2, city, state, zip} = address;
   return [name, line1, line2, `${city}, ${state} ${zip}`].filter(Boolean);
+}
+
+function serializeRequest({items, email, shippingAddress}: OrderRequest) {
+  return JSON.stringify([
+    items.map(({sku, qty}) => [sku, qty]),
+    email,
+    formatAddressLines(shippingAddress),
+  ]);
+}
+
+/** True when both ask for the same items, address and email. */
+export function isSameRequest(
+  first: OrderRequest,
+  second: OrderRequest,
+): boolean {
+  return serializeRequest(first) === serializeRequest(second);
 }

@@ -1,4 +1,5 @@
-import {buildAccount} from '../../support/ledger';
+import {buildAccount} from '../../support/builders';
+import {DELIVERY_DETAILS} from '../../support/supplies';
 
 export const MONDAY = '2027-01-04T09:00:00.000Z';
 export const TUESDAY = '2027-01-05T09:00:00.000Z';
@@ -105,15 +106,7 @@ export function buildOrderRequest(overrides = {}) {
       {sku: 'paper-business-3', qty: 2},
       {sku: 'envelopes-business', qty: 1},
     ],
-    email: 'office@example.com',
-    shippingAddress: {
-      name: 'Example Studio LLC',
-      line1: '100 Example Street',
-      line2: '',
-      city: 'Springfield',
-      state: 'IL',
-      zip: '62701',
-    },
+    ...DELIVERY_DETAILS,
     ...overrides,
   };
 }
