@@ -11,8 +11,6 @@ export const printing = {
     signature: 'SIGNATURE',
     paidTo: 'PAID TO',
     amount: 'AMOUNT',
-    category: 'CATEGORY',
-    total: 'TOTAL',
     uncategorized: 'Uncategorized',
     moreSplits: '{{splitCount}} more',
   },

@@ -49,7 +49,7 @@ const WALLET_STUB: StubDesign = {
     size: 9,
     isTruncatable: true,
   },
-  amount: {x: 51.8, y: 116.6, width: 113.9, height: 9, size: 9, font: 'bold'},
+  amount: {x: 31.7, y: 110, width: 134, height: 9, size: 9, font: 'bold'},
   memo: {
     x: 31.7,
     y: 140.4,
@@ -58,6 +58,11 @@ const WALLET_STUB: StubDesign = {
     size: 8,
     isTruncatable: true,
   },
+};
+
+const PREPRINTED_WALLET_STUB: StubDesign = {
+  ...WALLET_STUB,
+  amount: {...WALLET_STUB.amount, x: 51.8, y: 116.6, width: 113.9},
 };
 
 const VOUCHER_STUBS: StubDesign = {
@@ -112,10 +117,11 @@ const VOUCHER_STUBS: StubDesign = {
 
 function getStubDesign({
   size,
+  format,
   perPage,
 }: CheckTemplate['account']): StubDesign | null {
   if (size === 'personal') {
-    return WALLET_STUB;
+    return format === 'standard' ? WALLET_STUB : PREPRINTED_WALLET_STUB;
   }
   return perPage === 1 ? VOUCHER_STUBS : null;
 }

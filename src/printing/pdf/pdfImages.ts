@@ -1,36 +1,10 @@
-import {fromBase64} from '@exodus/bytes/base64.js';
-import UPNG from '@pdf-lib/upng';
 import type {PDFContext, PDFRef} from 'pdf-lib';
-import {AppError} from '../../domain/AppError';
 import type {PngImage} from '../page';
+import {decodePng} from './decodePng';
 
 // pdf-lib's `embedPng` always deflates the pixels, which on Hermes takes over twice as long as decoding them.
 // Every image that the app stores is below this size; a larger one comes from a backup file.
 const MAX_UNCOMPRESSED_BYTES = 850_000;
-
-function decodePng({pngBase64}: PngImage): {
-  width: number;
-  height: number;
-  rgba: Uint8Array;
-} {
-  try {
-    const png = UPNG.decode(fromBase64(pngBase64).slice().buffer);
-    const [firstFrame] = UPNG.toRGBA8(png);
-    if (!firstFrame || !(png.width * png.height > 0)) {
-      throw new Error('the image has no pixels');
-    }
-    return {
-      width: png.width,
-      height: png.height,
-      rgba: new Uint8Array(firstFrame),
-    };
-  } catch (error) {
-    throw new AppError(
-      'printing.errors.imageUnreadable',
-      `pngBase64 cannot be decoded: ${error}`,
-    );
-  }
-}
 
 function splitChannels(
   rgba: Uint8Array,
@@ -49,7 +23,7 @@ function splitChannels(
 
 /** Adds `image` to the document as an RGB image with a soft mask. */
 export function embedImage(context: PDFContext, image: PngImage): PDFRef {
-  const {width, height, rgba} = decodePng(image);
+  const {width, height, rgba} = decodePng(image.pngBase64);
   const {rgb, alpha} = splitChannels(rgba, width * height);
   const registerChannels = (
     samples: Uint8Array,
