@@ -30,6 +30,14 @@
       textarea {
         field-sizing: content;
       }
+      /* The browser builds of the header and the picker name fonts that a phone maps to its own. */
+      [style*='system-ui'],
+      select {
+        font-family: Roboto, sans-serif !important;
+      }
+      h1[style*='system-ui'] {
+        max-width: calc(100vw - 196px);
+      }
       /* FlashList mounts every row while its screen has no size. */
       #root div[style*='display: none'] {
         display: flex !important;

@@ -33,7 +33,7 @@ export function Icon({
   );
 }
 
-/** An icon on a round tint of its own color. */
+/** An icon on a round tint of its own color, or in white on `customColor`, which may be too dark for the theme. */
 export function IconBadge({
   name,
   color = 'accent',
@@ -49,14 +49,13 @@ export function IconBadge({
         {
           width: diameter,
           height: diameter,
-          backgroundColor: getTint(customColor ?? colors[color]),
+          backgroundColor: customColor ?? getTint(colors[color]),
         },
       ]}>
       <Icon
         name={name}
         size={isLarge ? 'xl' : 'md'}
-        color={color}
-        customColor={customColor}
+        color={customColor ? 'onPrimary' : color}
       />
     </View>
   );

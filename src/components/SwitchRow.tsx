@@ -24,6 +24,7 @@ export function SwitchRow({
         <Switch
           aria-label={rowProps.title}
           color={colors.primary}
+          thumbColor={colors.paper}
           value={value}
           onValueChange={onChange}
           disabled={disabled}

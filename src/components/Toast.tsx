@@ -1,5 +1,5 @@
 import {makeStyles} from '@rneui/themed';
-import {AccessibilityInfo, View} from 'react-native';
+import {AccessibilityInfo, useWindowDimensions, View} from 'react-native';
 import FlashMessage, {
   hideMessage,
   showMessage,
@@ -69,9 +69,14 @@ function Toast({
 export function ToastHost() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const margin = Math.max((useWindowDimensions().width - sizes.dialog) / 2, 0);
   // Below the header and above the footer, so that a toast covers neither's buttons.
   return (
-    <View style={[styles.host, {top: insets.top + sizes.row + spacing.md}]}>
+    <View
+      style={[
+        styles.host,
+        {top: insets.top + sizes.row + spacing.md, left: margin, right: margin},
+      ]}>
       <FlashMessage position="top" MessageComponent={Toast} />
     </View>
   );
@@ -80,9 +85,6 @@ export function ToastHost() {
 const useStyles = makeStyles(({colors}) => ({
   host: {
     position: 'absolute',
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: sizes.dialog,
     bottom: 0,
     pointerEvents: 'box-none',
   },

@@ -1,45 +1,19 @@
-import {DEFAULT_CATEGORIES} from '../../../src/domain/categories';
-import {
-  getLocalDate,
-  ISO_DATE_FORMAT,
-  parseIsoDate,
-} from '../../../src/domain/dates';
 import {saveAccount} from '../../../src/services/accounts';
-import {getNow, type ServiceContext} from '../../../src/services/context';
-import {writeTransaction} from '../../../src/services/transactions';
-import {buildAccount, buildWithdrawal} from '../../../test/support/builders';
+import type {ServiceContext} from '../../../src/services/context';
+import {buildAccount} from '../../../test/support/builders';
+import {saveGeneratedHistory} from '../../benchmark/generatedHistory';
 
-const ENTRY_COUNT = 720;
-const DAYS_BETWEEN_ENTRIES = 5;
+const ROW_COUNTS = {Operating: 10_000, Payroll: 2_000, Reserve: 300};
 
-/** One account whose income and expenses grow over ten years. */
+/** Three business accounts with ten years of entries. */
 export default async function loadTenYears(
   context: ServiceContext,
 ): Promise<void> {
-  const {id: accountId} = await saveAccount(context, buildAccount());
-  const today = parseIsoDate(getLocalDate(getNow(context)));
-  await context.database.write(async sql => {
-    for (let index = 0; index < ENTRY_COUNT; index++) {
-      const {id, name, kind} =
-        DEFAULT_CATEGORIES[(index * 4) % DEFAULT_CATEGORIES.length]!;
-      const baseAmount =
-        (2 * ENTRY_COUNT - index) *
-        (kind === 'income' ? 310 : 20 + (index % 15) * 11);
-      const amount = Math.round(baseAmount * (1 + Math.sin(index) / 2));
-      await writeTransaction(
-        sql,
-        buildWithdrawal({
-          accountId,
-          kind: kind === 'income' ? 'deposit' : 'withdrawal',
-          date: today
-            .subtract(index * DAYS_BETWEEN_ENTRIES, 'day')
-            .format(ISO_DATE_FORMAT),
-          payee: name,
-          amount,
-          splits: [{categoryId: id, amount}],
-        }),
-        getNow(context),
-      );
-    }
-  });
+  for (const [name, rowCount] of Object.entries(ROW_COUNTS)) {
+    const account = await saveAccount(
+      context,
+      buildAccount({name, nextCheckNo: rowCount}),
+    );
+    await saveGeneratedHistory(context, account.id, rowCount);
+  }
 }

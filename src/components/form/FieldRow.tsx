@@ -65,6 +65,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  accessory: {minHeight: sizes.touchTarget, justifyContent: 'center'},
+  accessory: {minHeight: sizes.button, justifyContent: 'center'},
   texts: {flex: 1, paddingTop: 2},
 });

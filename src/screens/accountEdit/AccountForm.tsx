@@ -10,6 +10,7 @@ import type {Account} from '../../domain/records';
 import {useAppNavigation} from '../../navigation/routes';
 import type {AccountImages} from '../../services/accountImages';
 import {saveAccount} from '../../services/accounts';
+import {AccountImagesSection} from '../accountImages/AccountImagesSection';
 import {AccountSection} from './AccountSection';
 import {
   findAccountIssues,
@@ -79,6 +80,15 @@ export function AccountForm({account, images: storedImages}: Props) {
           <>
             {isTablet && liveCheck}
             <PaperSection />
+            <AccountImagesSection
+              images={images}
+              onChange={changes =>
+                form.formik.setValues(values => ({
+                  ...values,
+                  images: {...values.images, ...changes},
+                }))
+              }
+            />
             <OptionalBankSection />
             {account && (
               <DeleteAccountButton

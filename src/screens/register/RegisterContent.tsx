@@ -1,4 +1,5 @@
 import type {AccountSummary} from '../../services/accounts';
+import {RegisterCalendar} from '../calendar/RegisterCalendar';
 import type {RegisterView} from './RegisterButtons';
 import {RegisterList} from './RegisterList';
 
@@ -9,5 +10,9 @@ export function RegisterContent({
   summary: AccountSummary;
   view: RegisterView;
 }) {
-  return view === 'list' ? <RegisterList summary={summary} /> : null;
+  return view === 'list' ? (
+    <RegisterList summary={summary} />
+  ) : (
+    <RegisterCalendar accountId={summary.account.id} />
+  );
 }

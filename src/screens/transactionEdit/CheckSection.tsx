@@ -19,6 +19,14 @@ export function CheckSection({
     useUsedCheckNosQuery(checkNoRange ?? skipToken).currentData ?? [];
   return (
     <>
+      {duplicateCheckNo !== undefined && (
+        <Notice
+          tone="warning"
+          message={t('transactions.duplicateCheckNo', {
+            checkNo: duplicateCheckNo,
+          })}
+        />
+      )}
       <Section>
         <TextField
           name="checkNo"
@@ -35,14 +43,6 @@ export function CheckSection({
           subtitle={t('transactions.writtenByHandHint')}
         />
       </Section>
-      {duplicateCheckNo !== undefined && (
-        <Notice
-          tone="warning"
-          message={t('transactions.duplicateCheckNo', {
-            checkNo: duplicateCheckNo,
-          })}
-        />
-      )}
     </>
   );
 }
