@@ -9,6 +9,8 @@ const PRAGMAS = [
   'synchronous = FULL',
   'fullfsync = ON',
   'foreign_keys = ON',
+  // When Android recreates the activity, the previous connection may still be committing.
+  'busy_timeout = 5000',
 ];
 
 export async function openSqlDriver(): Promise<SqlDriver> {
