@@ -31,7 +31,7 @@ const FONT_DIRECTORIES: Record<FontName, string> = {
   micr: 'src/assets/fonts',
 };
 
-async function loadFontBytes(name: FontName): Promise<Uint8Array> {
+export async function loadFontBytes(name: FontName): Promise<Uint8Array> {
   return new Uint8Array(
     await readFile(
       path.join(

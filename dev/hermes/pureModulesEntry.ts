@@ -1,0 +1,4 @@
+import {runHermesEntry} from './hermesEntry';
+import {collectPureModuleResults} from './pureModuleResults';
+
+runHermesEntry(collectPureModuleResults);
