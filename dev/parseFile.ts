@@ -4,6 +4,7 @@ import path from 'node:path';
 import {AppError} from '../src/domain/AppError';
 import {formatDate} from '../src/domain/dates';
 import type {ImportFile} from '../src/importing/fileModel';
+import {listReadingNotices} from '../src/importing/fileNotices';
 import {findReadFailure, readImportFile} from '../src/importing/readImportFile';
 import {describeError} from '../src/locales/describeError';
 import {i18n} from '../src/locales/i18n';
@@ -18,9 +19,10 @@ function listNotes(file: ImportFile): string[] {
       i18n.t(`importing.unreadReasons.${row.reason}`, {...row}),
     ),
   );
-  for (const {currency, rows} of file.accounts) {
-    if (currency) {
-      notes.push(i18n.t('importing.notices.currency', {currency}));
+  for (const account of file.accounts) {
+    const {currency, rows} = account;
+    for (const notice of listReadingNotices(file, account)) {
+      notes.push(i18n.t(`importing.notices.${notice}`, {currency}));
     }
     for (const {position, status, warning} of rows) {
       if (status === 'void' || status === 'pending') {

@@ -12,6 +12,7 @@ import type {RawRow} from './rawRow';
 
 // A spreadsheet may have turned 1042 into "1,042" or "1042.0". Banks mark a gap in the sequence with "*".
 const CHECK_NO_PATTERN = /^#?\s*0*([1-9]\d{0,8})(?:\.0+)?\s*\*?$/;
+const THOUSANDS_SEPARATOR = /(\d)[,.\s](?=\d{3}(?!\d))/g;
 const NO_CATEGORY_PATTERN = /^(?:uncategori[sz]ed|category pending|-*)$/i;
 const CLEAN_TEXT_PATTERN = /^(?:[!-~]+(?: [!-~]+)*)?$/;
 const MAX_EXCERPT_LENGTH = 80;
@@ -30,7 +31,7 @@ function isTooLong(text: string, maxLength: number): boolean {
 }
 
 export function parseCheckNo(text: string): number | null {
-  const match = CHECK_NO_PATTERN.exec(text.replace(/,(?=\d{3})/g, ''));
+  const match = CHECK_NO_PATTERN.exec(text.replace(THOUSANDS_SEPARATOR, '$1'));
   return match ? Number(match[1]) : null;
 }
 

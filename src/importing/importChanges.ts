@@ -21,6 +21,17 @@ export function isAdded(planned: PlannedRow, overrides: Overrides): boolean {
   return (planned.outcome === 'new') !== overrides.has(planned.row.position);
 }
 
+export function toggleOverride(
+  overrides: Overrides,
+  position: number,
+): Overrides {
+  const nextOverrides = new Set(overrides);
+  if (!nextOverrides.delete(position)) {
+    nextOverrides.add(position);
+  }
+  return nextOverrides;
+}
+
 /** Most banks list the newest row first, so the rows of one day are in reverse order too. */
 function isNewestFirst(rows: readonly PlannedRow[]): boolean {
   let descendingLead = 0;

@@ -171,6 +171,31 @@ describe('rows', () => {
 });
 
 describe('mapping', () => {
+  test('finds unnamed debit and credit columns after a spreadsheet has removed the cents', async () => {
+    const text =
+      '1/4/27,0,Pay,0,500.25,500.25\n1/5/27,101,Rent,100,0,400.25\n1/6/27,0,Notice,0,0,400.25';
+
+    expect((await readText(text)).rows).toMatchObject([
+      {amount: 50_025},
+      {amount: -10_000, checkNo: 101},
+      {amount: 0},
+    ]);
+  });
+
+  test.each([
+    '1042',
+    '#1042',
+    '0001042',
+    '"1,042"',
+    '1.042',
+    '1042.0',
+    '1042*',
+  ])('reads the check number %s', async cell => {
+    expect(
+      (await readText(buildCsv(`1/4/27,Rent,-5.00,${cell}`))).rows,
+    ).toMatchObject([{checkNo: 1042}]);
+  });
+
   test('never takes the balance for the amount', async () => {
     const file = await readText('Date,Description,Balance\n1/4/27,Shop,95.00');
 

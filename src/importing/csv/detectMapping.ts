@@ -1,5 +1,6 @@
 import {isDateText} from '../fileDates';
 import type {ColumnRole, CsvColumns, CsvLayout} from '../fileModel';
+import {parseCheckNo} from '../fileRows';
 import {isKnownColumnName, listNamedColumns} from './columnNames';
 import {hasAmountColumn} from './csvAmounts';
 import {isAmountText} from './csvCells';
@@ -11,7 +12,11 @@ type ValuesTest = (values: string[]) => boolean;
 
 const isMostly = (values: string[], isValid: (value: string) => boolean) =>
   values.filter(isValid).length * 2 > values.length;
-const isInteger = (value: string) => /^\d+$/.test(value);
+const isInteger = (value: string) =>
+  /^(?:\d+(?:\.0)?|\d{1,3}(?:[,.\s]\d{3})+)$/.test(value);
+// An amount that a spreadsheet wrote as 1.2E+03 is refused later, with its reason, rather than passed over.
+const isNumber = (value: string) =>
+  isAmountText(value.replace(/E[+-]\d+$/, ''));
 
 const canHoldAmounts: ValuesTest = values =>
   values.length === 0 || values.some(value => /[\d-]/.test(value));
@@ -69,9 +74,9 @@ function guessOtherColumns(table: CsvTable, named: CsvColumns): CsvColumns {
     .filter(({name, values}) => !isKnownColumnName(name) && values.length > 0);
   const dates = unnamed.filter(({values}) => isMostly(values, isDateText));
   const others = unnamed.filter(column => !dates.includes(column));
-  const numbers = others.filter(({values}) => isMostly(values, isAmountText));
+  const numbers = others.filter(({values}) => isMostly(values, isNumber));
   const texts = others.filter(column => !numbers.includes(column));
-  const decimals = numbers.filter(({values}) => !values.every(isInteger));
+  const integers = numbers.filter(({values}) => values.every(isInteger));
   const direction =
     named.direction ??
     texts.find(({values}) =>
@@ -94,21 +99,26 @@ function guessOtherColumns(table: CsvTable, named: CsvColumns): CsvColumns {
   if (hasAmountColumn(named)) {
     return columns;
   }
-  const money = decimals.length > 0 ? decimals : numbers;
+  const decimalsFirst = [
+    ...numbers.filter(column => !integers.includes(column)),
+    ...integers,
+  ];
+  const {amountColumns, balanceIndex} = guessAmountColumns(
+    table,
+    decimalsFirst.map(({index}) => index),
+    direction,
+  );
+  const moneyIndexes = [...Object.values(amountColumns), balanceIndex];
   // Unlike an account or reference number, a check number is missing or 0 in some rows.
-  const checkNo = numbers.find(
-    column =>
-      !money.includes(column) &&
-      column.values.filter(Number).length < table.sampleRows.length,
+  const checkNo = integers.find(
+    ({index, values}) =>
+      !moneyIndexes.includes(index) &&
+      values.filter(parseCheckNo).length < table.sampleRows.length,
   );
   return {
     ...columns,
     checkNo: named.checkNo ?? checkNo?.index,
-    ...guessAmountColumns(
-      table,
-      money.map(({index}) => index),
-      direction,
-    ),
+    ...amountColumns,
   };
 }
 

@@ -10,6 +10,7 @@ const PAYMENT_WORDS =
 
 function readDirection(value: string): Direction {
   const words = value
+    .normalize('NFKC')
     .toLowerCase()
     .replace(/_/g, ' ')
     .replace(/(?:credit|debit) card (?=\w)/, '');

@@ -7,12 +7,16 @@ function readSampleAmounts(table: CsvTable, columns: CsvColumns) {
     .amounts;
 }
 
-/** True when each sample row has a non-zero value in exactly one of the two columns. */
+/** True when no sample row has a non-zero value in both columns, and most have one in either. */
 function isDebitCreditPair(table: CsvTable, left: number, right: number) {
-  const hasValue = (cells: string[], index: number) =>
-    /[1-9]/.test(getCell(cells, index));
-  return table.sampleRows.every(
-    cells => hasValue(cells, left) !== hasValue(cells, right),
+  const valueCounts = table.sampleRows.map(
+    cells =>
+      [left, right].filter(index => /[1-9１-９]/.test(getCell(cells, index)))
+        .length,
+  );
+  return (
+    !valueCounts.includes(2) &&
+    valueCounts.filter(Boolean).length * 2 > valueCounts.length
   );
 }
 
@@ -34,13 +38,14 @@ function countBalanceAgreements(
 
 /**
  * Chooses the amount columns among the unnamed `moneyIndexes`. A running balance decides where there is one.
- * Otherwise a pair is debit then credit, and a single amount is the leftmost column.
+ * Otherwise a pair is debit then credit, and a single amount is the first of `moneyIndexes`.
+ * `balanceIndex` is −1 when there is no running balance.
  */
 export function guessAmountColumns(
   table: CsvTable,
   moneyIndexes: readonly number[],
   direction: number | undefined,
-): CsvColumns {
+): {amountColumns: CsvColumns; balanceIndex: number} {
   const listPairs = (left: number, right: number): CsvColumns[] =>
     isDebitCreditPair(table, left, right)
       ? [
@@ -61,15 +66,23 @@ export function guessAmountColumns(
       .filter(index => isUnused(index + 1))
       .flatMap(index => listPairs(index, index + 1)),
   ];
-  const scores = candidates.map(columns => {
-    const usedIndexes = Object.values(columns);
-    const agreementCount = Math.max(
-      0,
-      ...moneyIndexes
-        .filter(index => !usedIndexes.includes(index))
-        .map(index => countBalanceAgreements(table, columns, index)),
-    );
-    return agreementCount * 2 >= table.sampleRows.length ? agreementCount : 0;
-  });
-  return candidates[scores.indexOf(Math.max(...scores))] ?? {};
+  let best = {amountColumns: candidates[0] ?? {}, balanceIndex: -1};
+  let bestAgreementCount = (table.sampleRows.length - 1) / 2;
+  for (const amountColumns of candidates) {
+    const usedIndexes = Object.values(amountColumns);
+    for (const balanceIndex of moneyIndexes.filter(
+      index => !usedIndexes.includes(index),
+    )) {
+      const agreementCount = countBalanceAgreements(
+        table,
+        amountColumns,
+        balanceIndex,
+      );
+      if (agreementCount > bestAgreementCount) {
+        best = {amountColumns, balanceIndex};
+        bestAgreementCount = agreementCount;
+      }
+    }
+  }
+  return best;
 }

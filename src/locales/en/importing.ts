@@ -1,5 +1,160 @@
 export const importing = {
+  title: 'Import',
+  chooseFile: 'Choose a file',
+  chooseAnother: 'Choose another file',
+  refusedTitle: 'Couldn’t import this file',
   unassignedCategory: 'Unassigned',
+  transactionCount_one: '1 transaction',
+  transactionCount_other: '{{countText}} transactions',
+  addedCount_one: '1 entry added',
+  addedCount_other: '{{countText}} entries added',
+  matchedCount_one: '1 entry matched',
+  matchedCount_other: '{{countText}} entries matched',
+  start: {
+    title: 'Import into {{account}}',
+    message:
+      'You’ll review everything first. Entries you already have are matched, not doubled.',
+    bankTitle: 'From your bank',
+    bankHint: 'Download your activity as Quicken (QFX), OFX or CSV.',
+    programTitle: 'From another program',
+    programHint:
+      'Export from Quicken as QIF, or from Mint, a spreadsheet or Checkwright as CSV.',
+  },
+  lastImport: {
+    title: 'Last import',
+    loadFailed: 'Your last import couldn’t be loaded.',
+  },
+  progress: {
+    preparingTitle: 'Getting your review ready',
+    preparingMessage: 'Nothing is added until you say so.',
+    savingTitle: 'Importing',
+    savingMessage: 'Keep Checkwright open until this finishes.',
+    tasks: {
+      reading: 'Reading the file',
+      matching: 'Matching to your register',
+      saving: 'Saving entries',
+    },
+  },
+  noRows: {
+    title: 'No transactions in this file',
+    message: 'Check the date range at your bank, and download it again.',
+  },
+  accounts: {
+    title: 'Which account?',
+    message:
+      'This file has {{accountCount}} accounts. Choose the one that goes into {{account}}.',
+    chosen: 'Account in file',
+    unnamed: 'Unnamed account',
+  },
+  columns: {
+    title: 'Columns',
+    change: 'Change columns',
+    apply: 'Use these columns',
+    hint: 'Say what each column holds. This account will remember it for files like this one.',
+    incomplete: 'Choose at least the date and the amount.',
+    none: 'None',
+    unnamed: 'Column {{number}}',
+    basics: 'When and who',
+    oneAmount: 'One amount column',
+    twoAmounts: 'Or two amount columns',
+    optional: 'Optional',
+    invert: 'Swap money in and out',
+    invertHint: 'For files that show payments as positive',
+    roles: {
+      date: 'Date',
+      payee: 'Payee',
+      amount: 'Amount',
+      direction: 'Debit or credit',
+      debit: 'Money out',
+      credit: 'Money in',
+      checkNo: 'Check number',
+      memo: 'Memo',
+      category: 'Category',
+      account: 'Account',
+      status: 'Status',
+      currency: 'Currency',
+      bankId: 'Bank’s ID',
+    },
+  },
+  groups: {
+    attention: {
+      label: 'Needs a look {{countText}}',
+      hint: 'Check these before you import.',
+    },
+    new: {
+      label: 'New {{countText}}',
+      hint: 'These will be added. Tap one to leave it out.',
+    },
+    matched: {
+      label: 'Matched {{countText}}',
+      hint: 'You already have these. Any that the file shows as cleared will be marked cleared.',
+    },
+    duplicate: {
+      label: 'Already imported {{countText}}',
+      hint: 'These came in with an earlier file, so nothing changes.',
+    },
+    leftOut: {
+      label: 'Left out {{countText}}',
+      hint: 'These won’t be imported. Add any that you need by hand.',
+    },
+  },
+  review: {
+    balanceNow: 'Balance now',
+    balanceAfter: 'After import',
+    confirm_one: 'Import 1 entry',
+    confirm_other: 'Import {{countText}} entries',
+    unreadCount_one: '1 row couldn’t be read. See why under Left out.',
+    unreadCount_other:
+      '{{countText}} rows couldn’t be read. See why under Left out.',
+    upToDate: 'You’re up to date. These transactions were all imported before.',
+    noPayee: 'No payee',
+    matches: 'Matches {{entry}}',
+    keepMatch: 'It’s the same entry',
+    addInstead: 'It’s a different one',
+    addInsteadHint: 'Add it as a new entry',
+    addedInstead: 'Will be added as a new entry',
+    possibleDuplicate:
+      'An earlier import had the same date and amount. Leave this out if it’s the same one.',
+  },
+  alerts: {
+    amountDiffers: {
+      title: 'Check {{checkNo}} cleared for a different amount',
+      message:
+        'You wrote {{writtenAmount}} to {{payee}}, but the bank paid {{paidAmount}} on {{date}}. It may have been altered, so call your bank. Your register keeps the amount you wrote.',
+      note: 'You wrote {{writtenAmount}}. The bank paid {{paidAmount}}.',
+    },
+    voidCheckPaid: {
+      title: 'Check {{checkNo}} was paid, but you voided it',
+      message:
+        'The bank paid {{paidAmount}} on {{date}}, which goes in as its own entry. If you didn’t expect this, call your bank.',
+      note: 'You voided check {{checkNo}}.',
+    },
+    paidTwice: {
+      title: 'Check {{checkNo}} was paid twice',
+      message:
+        'The bank paid this number again on {{date}}, for {{paidAmount}}, which goes in as its own entry. If you wrote it only once, call your bank.',
+      note: 'Check {{checkNo}} has already been paid.',
+    },
+    others_one: '1 more check doesn’t agree with your register',
+    others_other: '{{countText}} more checks don’t agree with your register',
+  },
+  finished: {
+    title: 'Import complete',
+    sameBalance: 'Your balance didn’t change.',
+    newBalance: 'Your balance changed by {{amount}}.',
+  },
+  undo: {
+    action: 'Undo import',
+    title: 'Undo this import?',
+    message:
+      'The entries it added are deleted, even if you’ve edited them since. The ones it matched go back to how they were.',
+    confirm: 'Undo import',
+    finished: 'Import undone',
+    finishedWithKept_one:
+      'Import undone. 1 entry stays, because you printed or moved it.',
+    finishedWithKept_other:
+      'Import undone. {{countText}} entries stay, because you printed or moved them.',
+  },
   errors: {
     fileTooLarge:
       'This file is larger than {{megabytes}} MB. Download a shorter date range and import it in parts.',
@@ -63,8 +218,11 @@ export const importing = {
     textShortened: 'Its payee or memo is very long and was shortened.',
   },
   dates: {
+    title: 'How are the dates written?',
     monthFirst: 'Month first',
+    monthFirstHint: '03/04 is March 4',
     dayFirst: 'Day first',
+    dayFirstHint: '03/04 is April 3',
     example: '“{{text}}” is read as {{date}}.',
     invalidExample: '“{{text}}” isn’t a date in this order.',
   },
@@ -74,6 +232,10 @@ export const importing = {
     guessedColumns:
       'The columns in this file aren’t labeled as usual, so they were worked out from their contents. Check them before you import.',
     allDeposits:
-      'Every row reads as money in. If some are payments, correct the columns.',
+      'Every row reads as money in. If some are payments, change the columns.',
+    otherAccount:
+      'This file is for account {{fileAccount}}, but {{account}} ends in {{suffix}}. Make sure it’s the right file.',
+    openingBalance:
+      'This file has its own opening balance, and {{account}} already starts at {{openingBalance}}. Leave that row out, or set the account’s opening balance to zero.',
   },
 } as const;
