@@ -5,6 +5,9 @@ import uuid from 'react-native-uuid';
 // Android can share files only from the cache directory.
 const TEMPORARY_DIRECTORY = `${RNFS.CachesDirectoryPath}/outgoing`;
 
+/** Base64 encoding runs on the JavaScript thread, which handles input between chunks. */
+const WRITE_CHUNK_BYTES = 128 * 1024;
+
 export interface TemporaryFile {
   path: string;
   url: string;
@@ -19,13 +22,22 @@ export async function writeBytes(
   bytes: Uint8Array,
 ): Promise<void> {
   try {
-    await RNFS.writeFile(path, toBase64(bytes), 'base64');
+    await RNFS.writeFile(path, '');
+    for (let offset = 0; offset < bytes.length; offset += WRITE_CHUNK_BYTES) {
+      const chunk = bytes.subarray(offset, offset + WRITE_CHUNK_BYTES);
+      await RNFS.appendFile(path, toBase64(chunk), 'base64');
+    }
   } catch (error) {
     // iOS reports every write failure as ENOENT, including a full disk.
     const {freeSpace} = await RNFS.getFSInfo();
     throw freeSpace < bytes.length
       ? new Error(`ENOSPC: ${bytes.length} bytes needed, ${freeSpace} free`)
       : error;
+  }
+  // On iOS, appendFile resolves without writing when it cannot open the file.
+  const {size} = await RNFS.stat(path);
+  if (size !== bytes.length) {
+    throw new Error(`Wrote ${size} of ${bytes.length} bytes`);
   }
 }
 

@@ -16,6 +16,14 @@ test('reads back any text', async () => {
   );
 });
 
+test('reads back a file of several chunks', async () => {
+  const text = 'Café 💵'.repeat(50_000);
+
+  await backupFiles.writeBackupFile('a.json', text);
+
+  expect(await backupFiles.readBackupFile('a.json')).toBe(text);
+});
+
 test('lists no files before the first backup', async () => {
   expect(await backupFiles.listBackupFiles()).toEqual([]);
 });
@@ -43,7 +51,7 @@ test('never replaces an existing backup', async () => {
 });
 
 test('leaves no file after an interrupted write', async () => {
-  jest.spyOn(fakeFileSystem, 'writeFile').mockImplementation(async path => {
+  jest.spyOn(fakeFileSystem, 'appendFile').mockImplementation(async path => {
     storedFiles.set(path, Buffer.from('{"acc'));
     throw createNativeError('EUNSPECIFIED', 'write failed: EIO');
   });
@@ -53,6 +61,14 @@ test('leaves no file after an interrupted write', async () => {
   );
 
   expect(storedFiles.size).toBe(0);
+});
+
+test('rejects a short write that the library resolves', async () => {
+  jest.spyOn(fakeFileSystem, 'appendFile').mockResolvedValue(undefined);
+
+  await expect(backupFiles.writeBackupFile('a.json', '{}')).rejects.toThrow(
+    'Wrote 0 of 2 bytes',
+  );
 });
 
 test('names a full disk, which iOS reports as ENOENT', async () => {

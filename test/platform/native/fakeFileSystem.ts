@@ -32,6 +32,12 @@ export const fakeFileSystem = {
   async writeFile(path, contents, encoding) {
     storedFiles.set(path, Buffer.from(contents, encoding));
   },
+  async appendFile(path, contents, encoding) {
+    storedFiles.set(
+      path,
+      Buffer.concat([getContents(path), Buffer.from(contents, encoding)]),
+    );
+  },
   async moveFile(path, destinationPath) {
     storedFiles.set(destinationPath, getContents(path));
     storedFiles.delete(path);
