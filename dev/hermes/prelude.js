@@ -1,6 +1,8 @@
 /* global print */
 // The globals that React Native or a newer Hermes defines, and the command-line engine lacks.
 
+globalThis.self = globalThis;
+
 globalThis.performance = {now: Date.now};
 
 globalThis.console = {log: print, info: print, warn: print, error: print};

@@ -5,10 +5,10 @@ import {measureText, type PrintFont, type PrintFonts} from './fonts';
 import {BLACK, type Point, type TextElement} from './page';
 
 /** Ems above the baseline, accented capitals included. */
-export const TEXT_ASCENT = 0.93;
+const TEXT_ASCENT = 0.96;
 /** Ems below the baseline. */
-export const TEXT_DESCENT = 0.22;
-const LINE_HEIGHT = TEXT_ASCENT + TEXT_DESCENT;
+const TEXT_DESCENT = 0.22;
+export const LINE_HEIGHT = TEXT_ASCENT + TEXT_DESCENT;
 
 const MIN_TEXT_SIZE = 5;
 const SIZE_STEP = 0.5;

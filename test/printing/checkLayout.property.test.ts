@@ -32,7 +32,7 @@ const RUN_OPTIONS = {numRuns: 40};
 
 // Wide, narrow, tall and descending characters.
 const word = fc.string({
-  unit: fc.constantFrom(...'WMÉÑaeilrtgjpqy,.&1'),
+  unit: fc.constantFrom(...'WMÅÉÑaeilrtgjpqy,.&1'),
   minLength: 1,
   maxLength: 14,
 });

@@ -28,9 +28,9 @@ test('long text shrinks', () => {
 
 test('long text wraps upward in a tall field', () => {
   expect(
-    layOutText(fonts, 'City Water and Sewer District', {...FIELD, height: 21}),
+    layOutText(fonts, 'City Water and Sewer District', {...FIELD, height: 22}),
   ).toMatchObject([
-    {text: 'City Water and Sewer', y: expect.closeTo(38.5), size: 10},
+    {text: 'City Water and Sewer', y: expect.closeTo(38.2), size: 10},
     {text: 'District', y: 50, size: 10},
   ]);
 });

@@ -56,7 +56,7 @@ export async function createLedgerWithChecks({
     );
     transactionIds.push(check.id);
   }
-  return {...ledger, transactionIds};
+  return {...ledger, transactionIds, isUnlocked};
 }
 
 export async function previewAndPrint(

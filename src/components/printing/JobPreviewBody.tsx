@@ -16,6 +16,8 @@ import {usePrintAction, type PrintOperation} from './usePrintAction';
 interface Props extends PaperSectionProps {
   /** Opens the alignment screen, which is offered before the first print on this paper. */
   onAlign(): void;
+  /** Shown above the picture. */
+  summary?: ReactNode;
   /** Warnings, shown first under the picture. */
   notices?: ReactNode;
   /** True while `preview` does not match the user's latest choices. */
@@ -27,6 +29,7 @@ interface Props extends PaperSectionProps {
 /** The whole screen that previews and prints a job of checks or deposit slips. */
 export function JobPreviewBody({
   onAlign,
+  summary,
   notices,
   isStale = false,
   onPrint,
@@ -60,7 +63,8 @@ export function JobPreviewBody({
         </>
       }>
       <View style={isTablet ? styles.row : styles.stack}>
-        <View style={isTablet && styles.mainPane}>
+        <View style={[styles.stack, isTablet && styles.mainPane]}>
+          {summary}
           <JobViewer
             pages={preview.pages}
             stockSheetCount={preview.stockSheetCount}

@@ -17,6 +17,10 @@ export const printing = {
   jobName_one: 'Check {{first}}',
   jobName_other: 'Checks {{first}}–{{last}}',
   title: 'Print preview',
+  summary: {
+    checkCount: '{{checkCount}} checks',
+    source: '{{job}} · {{account}}',
+  },
   viewer: {
     position: '{{position}} of {{total}}',
     sheetPosition: 'Sheet {{position}} of {{total}}',
@@ -90,7 +94,8 @@ export const printing = {
   },
   warnings: {
     overdraftTitle: 'This overdraws the account',
-    overdraft: 'With everything in the register, the balance is {{balance}}.',
+    overdraft:
+      'With everything in the register, the account is {{shortfall}} short.',
     duplicateNumber_one:
       'Another check in this account also has the number {{checkNos}}.',
     duplicateNumber_other:
@@ -118,8 +123,10 @@ export const printing = {
     action: 'Void and rewrite',
     title_one: 'Void check {{checkNos}}?',
     title_other: 'Void checks {{checkNos}}?',
-    message:
-      'Each stays in your register as void and is written again under the next number. Your balance doesn’t change. Voiding here doesn’t stop payment at your bank.',
+    message_one:
+      'It stays in your register as void and is written again under the next number. Your balance doesn’t change. Voiding here doesn’t stop payment at your bank.',
+    message_other:
+      'They stay in your register as void and are written again under the next numbers. Your balance doesn’t change. Voiding here doesn’t stop payment at your bank.',
   },
   micrOrder: {
     title: 'One question first',
@@ -150,7 +157,7 @@ export const printing = {
     notPrinted:
       'Check {{checkNo}} hasn’t been printed, so there’s no need to void it.',
     invalidStartNumber:
-      'Enter the number on the first unused check, from 1 to {{limit}}.',
+      'Enter the number that is printed on the first unused check.',
     printedNumberFixed:
       'Check {{checkNo}} was already printed under that number. Void and rewrite it to use another.',
     changedSincePreview:

@@ -3,7 +3,7 @@ import {formatAmount} from '../../domain/money';
 import type {Cents} from '../../domain/records';
 import {measureText, type PrintFonts} from '../fonts';
 import type {TextElement} from '../page';
-import {getTextEnd, layOutLines, layOutText} from '../textLayout';
+import {LINE_HEIGHT, getTextEnd, layOutLines, layOutText} from '../textLayout';
 import {formatCheckDate, type CheckValues} from './checkContent';
 import type {CheckFields} from './checkFields';
 
@@ -52,7 +52,7 @@ function layOutPayeeAddress(
     ...layOutText(fonts, payee, {...field, isTruncatable: true}),
     ...layOutLines(fonts, payeeAddress, {
       ...field,
-      y: field.y + field.size * 1.15,
+      y: field.y + field.size * LINE_HEIGHT,
     }),
   ];
 }

@@ -1,11 +1,10 @@
 import {fitImage} from '../elements';
 import type {PrintFonts} from '../fonts';
 import type {PageElement, PngImage} from '../page';
-import {layOutLines, layOutText} from '../textLayout';
+import {LINE_HEIGHT, layOutLines, layOutText} from '../textLayout';
 import type {LetterheadField} from './checkFields';
 
 const LOGO_GAP = 6;
-const LINE_SPACING = 1.18;
 
 interface Letterhead {
   logo: PngImage | null | undefined;
@@ -26,7 +25,7 @@ export function layOutLetterhead(
     : field.textX;
   const width = field.right - x;
   const getNameY = (index: number) =>
-    field.nameY + index * field.nameSize * LINE_SPACING;
+    field.nameY + index * field.nameSize * LINE_HEIGHT;
   const names = nameLines.flatMap((name, index) =>
     layOutText(fonts, name, {
       x,

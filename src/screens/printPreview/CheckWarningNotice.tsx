@@ -12,7 +12,7 @@ export function CheckWarningNotice({warning}: {warning: CheckWarning}) {
       tone="warning"
       title={t('printing.warnings.overdraftTitle')}
       message={t('printing.warnings.overdraft', {
-        balance: formatCurrency(warning.balance),
+        shortfall: formatCurrency(-warning.balance),
       })}
     />
   ) : (

@@ -11,6 +11,7 @@ import type {SheetFeed} from '../../printing/pagination';
 import type {CheckPrintStatus} from '../../services/printing/checkPrintStatus';
 import {printChecks} from '../../services/printing/printChecks';
 import {useCheckJobPreviewQuery} from '../../store/printingApi';
+import {ChecksSummary} from './ChecksSummary';
 import {CheckWarningNotice} from './CheckWarningNotice';
 import {PrintRefusal} from './PrintRefusal';
 import {ReprintNotice} from './ReprintNotice';
@@ -64,6 +65,7 @@ export function ChecksPreview({status}: {status: CheckPrintStatus}) {
   return (
     <JobPreviewBody
       preview={preview}
+      summary={<ChecksSummary preview={preview} />}
       isStale={currentData === undefined}
       paperDescription={describeCheckPaper(account)}
       onFeedChange={setFeed}

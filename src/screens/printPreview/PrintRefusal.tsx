@@ -47,7 +47,7 @@ export function PrintRefusal({
             variant="secondary"
             title={t('printing.refusal.editCheck')}
             onPress={() =>
-              navigation.push('TransactionEdit', {
+              navigation.replace('TransactionEdit', {
                 accountId: editableCheck.accountId,
                 transactionId: editableCheck.id,
               })

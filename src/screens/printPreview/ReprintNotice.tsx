@@ -23,7 +23,7 @@ export function ReprintNotice({
   const [rewriteChecks] = useAction(async context => {
     const isConfirmed = await confirmAction({
       title: t('printing.rewrite.title', parameters),
-      message: t('printing.rewrite.message'),
+      message: t('printing.rewrite.message', parameters),
       confirmLabel: t('printing.rewrite.action'),
       isDestructive: true,
     });

@@ -109,7 +109,6 @@ export function applyPaperNumbers(
     throw new AppError(
       'printing.errors.invalidStartNumber',
       `startCheckNo must be an integer from 1 to ${limit}`,
-      {limit},
     );
   }
   return checks.map((check, index) => {

@@ -27,7 +27,7 @@ export interface PrintJob {
   testCalibration?: Calibration;
 }
 
-export interface JobPages extends Pick<PrintJob, 'paper' | 'feed'> {
+export interface JobPages extends Pick<PrintJob, 'name' | 'paper' | 'feed'> {
   /** The sheets of stock, then the plain sheets. */
   pages: Page[];
   stockSheetCount: number;
@@ -57,7 +57,7 @@ const getJobState = defineContextState(() => ({isRunning: false}));
 /** Returns the pages as they print. The preview shows these. Throws if their text cannot be printed. */
 export async function composeJobPages(
   context: ServiceContext,
-  {paper, feed, items, copyItems = [], testCalibration}: PrintJob,
+  {name, paper, feed, items, copyItems = [], testCalibration}: PrintJob,
 ): Promise<JobPages> {
   const fonts = await getPrintFonts(context);
   const isVoid = !testCalibration && !(await isUnlocked(context));
@@ -67,6 +67,7 @@ export async function composeJobPages(
   const stockPages = paginateItems(items.map(markItem), paper.geometry, feed);
   const plainPages = paginateItems(copyItems.map(markItem), paper.geometry);
   return {
+    name,
     paper,
     feed,
     pages: [...stockPages, ...plainPages],
