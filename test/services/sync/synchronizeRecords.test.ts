@@ -104,16 +104,24 @@ test('pulls again when its push is superseded', async () => {
   expect((await getTransaction(phone.context, check.id)).memo).toBe('tablet');
 });
 
-test('sends everything again to a server that was restored from an older dump', async () => {
+test('starts over when the server does not know its cursor', async () => {
   const {phone} = await createPairedDevices(server.url);
   await phone.context.database.write(async sql =>
-    saveSyncState(sql, {...(await selectSyncState(sql)), cursor: 1_000_000}),
+    saveSyncState(sql, {
+      ...(await selectSyncState(sql)),
+      cursor: Number.MAX_SAFE_INTEGER,
+    }),
   );
+  phone.traffic.routes = [];
 
   await syncInTurn(phone);
 
   const state = await phone.context.database.read(selectSyncState);
-  expect(state.cursor).toBe(16);
+  expect(phone.traffic.routes.slice(0, 2)).toEqual([
+    'POST /sync/pull',
+    'POST /sync/pull',
+  ]);
+  expect(state.cursor).toBeLessThan(Number.MAX_SAFE_INTEGER);
   expect((await getSyncStatus(phone.context)).unsentRecordCount).toBe(0);
 });
 
