@@ -28,7 +28,7 @@ export const printTab = {
   tools: {
     title: 'More to print',
     depositSlipsHint: 'Add up cash and checks for the bank',
-    blanksHint: 'Blank checks and slips to fill in by hand',
+    blanksHint: 'Blank checks and deposit slips',
     setup: 'Printer and paper',
     alignmentHint: 'Line up your printer with a test page',
     supplies: 'Supplies',

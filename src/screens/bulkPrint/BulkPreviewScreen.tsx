@@ -18,6 +18,7 @@ import {
 } from '../../services/printing/printBlanks';
 import {useAccountSummaryQuery} from '../../store/ledgerApi';
 import {useBlankJobPreviewQuery} from '../../store/printToolsApi';
+import {PrintRefusal} from '../printPreview/PrintRefusal';
 import {describeBlankPaper} from './describeBlankPaper';
 import {MicrPaperNotice} from './MicrPaperNotice';
 
@@ -55,6 +56,11 @@ function BlankJobPreview({
       message,
       confirmLabel: t('bulkPrint.overlap.confirm'),
     });
+  if (previewQuery.error) {
+    return (
+      <PrintRefusal error={previewQuery.error} onRetry={previewQuery.refetch} />
+    );
+  }
   return (
     <QueryView query={previewQuery}>
       {preview => {

@@ -17,6 +17,7 @@ import {
   useDepositSlipQuery,
   useSlipJobPreviewQuery,
 } from '../../store/printToolsApi';
+import {PrintRefusal} from '../printPreview/PrintRefusal';
 
 function UnrecordedNotice({slipId}: {slipId: string}) {
   const {t} = useTranslation();
@@ -40,6 +41,11 @@ export function DepositSlipPreviewScreen() {
   const {slipId} = useRouteParams<'DepositSlipPreview'>();
   const [request, setRequest] = useState<SlipJobRequest>({slipId});
   const previewQuery = useSlipJobPreviewQuery(request);
+  if (previewQuery.error) {
+    return (
+      <PrintRefusal error={previewQuery.error} onRetry={previewQuery.refetch} />
+    );
+  }
   return (
     <QueryView query={previewQuery}>
       {preview => {
