@@ -12,6 +12,7 @@ import type {Backup} from '../../src/domain/sync/protocol';
 export interface MemoryDataSet {
   credentials: {code?: Credential; retry?: Credential};
   syncState: SyncState;
+  sequenceRanges: readonly {first: number; last: number}[];
   /** By record key, in ascending sequence. */
   records: ReadonlyMap<string, StoredRecord>;
   backups: readonly {backup: Backup; content: Buffer}[];
@@ -22,6 +23,7 @@ export function createEmptyDataSet(code?: Credential): MemoryDataSet {
   return {
     credentials: {code},
     syncState: {cursor: 0, recordBytes: 0},
+    sequenceRanges: [],
     records: new Map(),
     backups: [],
     orders: [],
@@ -34,6 +36,10 @@ export function createDataSetWriter(
 ): DataSetWriter {
   return {
     syncState: draft.syncState,
+    isSequenceIssued: async sequence =>
+      draft.sequenceRanges.some(
+        ({first, last}) => first <= sequence && sequence <= last,
+      ),
     listChanges: async (since, limit) =>
       [...draft.records.values()]
         .filter(({sequence}) => sequence > since)
@@ -50,7 +56,12 @@ export function createDataSetWriter(
         records.delete(key);
         records.set(key, stored);
       }
-      Object.assign(draft, {records, syncState});
+      const last = syncState.cursor;
+      const sequenceRanges = [
+        ...draft.sequenceRanges,
+        {first: last - newRecords.length + 1, last},
+      ];
+      Object.assign(draft, {records, syncState, sequenceRanges});
     },
     listBackups: async () =>
       draft.backups.map(({backup, content}) => ({

@@ -12,6 +12,14 @@ CREATE TABLE data_sets (
   created_at timestamptz NOT NULL DEFAULT now()
 );
 
+-- The sequences that each push took. A device's cursor outside them was lost in a database restore.
+CREATE TABLE sequence_ranges (
+  data_set_id bigint NOT NULL REFERENCES data_sets ON DELETE CASCADE,
+  first_sequence bigint NOT NULL,
+  last_sequence bigint NOT NULL,
+  PRIMARY KEY (data_set_id, last_sequence)
+);
+
 -- Every record table starts with the same six columns. `sequence` is the data set's cursor at the
 -- record's latest change. Records arrive in any order, so no foreign key links one to another.
 

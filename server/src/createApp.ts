@@ -48,8 +48,12 @@ export function createApp({
     },
   });
   addJsonParser(app);
-  app.addHook('onRequest', async (_request, reply) => {
+  app.addHook('onSend', async (_request, reply) => {
     reply.header('cache-control', 'no-store');
+    // Otherwise a shutdown waits for the keep-alive timeout of each request that was in progress.
+    if (!app.server.listening) {
+      reply.header('connection', 'close');
+    }
   });
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(async ({method, url}) => {

@@ -105,6 +105,7 @@ test('SIGTERM lets a request in progress finish', async () => {
   const [response] = await once(request, 'response');
   response.resume();
   expect(response.statusCode).toBe(200);
+  expect(response.headers.connection).toBe('close');
   expect((await exit).status).toBe(0);
 });
 

@@ -4,6 +4,7 @@ import {createPairedClient} from './support/apiClient';
 import {
   buildAccountRecord,
   buildBackupFile,
+  buildCategoryRecords,
   buildImageRecord,
   buildOrderRequest,
   buildRecordOfEachType,
@@ -91,6 +92,7 @@ test('erasing removes every row except the orders', async () => {
 });
 
 test('a push that fails at its last table changes nothing', async () => {
+  const pageBefore = await client.pull();
   await runQuery('ALTER TABLE splits ADD CHECK (amount <> 700)');
 
   const response = await client.push(
@@ -106,11 +108,7 @@ test('a push that fails at its last table changes nothing', async () => {
     error: 'internalError',
     message: 'Internal server error',
   });
-  expect(await client.pull()).toEqual({
-    records: buildRecordOfEachType(),
-    cursor: 6,
-    hasMore: false,
-  });
+  expect(await client.pull()).toEqual(pageBefore);
 });
 
 test('keeps serving after PostgreSQL closes its connections', async () => {
@@ -120,4 +118,32 @@ test('keeps serving after PostgreSQL closes its connections', async () => {
   );
 
   expect((await client.pull()).records).toEqual(buildRecordOfEachType());
+});
+
+test('a cursor lost in a database restore is refused, even after later pushes', async () => {
+  // The other tables refer to data_sets, so it is restored first.
+  const tables = [
+    ...new Set(['data_sets', ...Object.keys(await dumpTables())]),
+  ];
+  await runQuery(
+    tables
+      .map(table => `CREATE TABLE saved_${table} AS TABLE ${table}`)
+      .join(';'),
+  );
+  const lostPush = await client.push(...buildCategoryRecords(2, 'lost'));
+  await runQuery(
+    [
+      'TRUNCATE data_sets, migrations CASCADE',
+      ...tables.map(
+        table =>
+          `INSERT INTO ${table} OVERRIDING SYSTEM VALUE TABLE saved_${table}`,
+      ),
+    ].join(';'),
+  );
+
+  await client.push(...buildCategoryRecords(5, 'later'));
+
+  expect(await client.pull(lostPush.cursor)).toMatchObject({
+    error: 'cursorAhead',
+  });
 });

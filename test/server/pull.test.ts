@@ -46,11 +46,11 @@ describe.each(STORAGE_KINDS)('on %s storage', storage => {
     const offlineEdit = buildCategoryRecord({
       updatedAt: '2020-01-01T00:00:00.000Z',
     });
-    await client.push(offlineEdit);
+    const push = await client.push(offlineEdit);
 
     expect(await client.pull(cursor)).toEqual({
       records: [offlineEdit],
-      cursor: 2,
+      cursor: push.cursor,
       hasMore: false,
     });
   });
@@ -89,7 +89,9 @@ describe.each(STORAGE_KINDS)('on %s storage', storage => {
     ]);
   });
 
-  test('refuses a cursor that the data set has not reached', async () => {
+  test('refuses a cursor that the data set did not issue', async () => {
+    await client.push(buildAccountRecord());
+
     expect(await client.pull(5)).toMatchObject({error: 'cursorAhead'});
   });
 

@@ -31,22 +31,22 @@ describe.each(STORAGE_KINDS)('on %s storage', storage => {
   });
 
   test('answers with each result and the cursor before and after', async () => {
-    await client.push(buildAccountRecord());
+    const {cursor} = await client.push(buildAccountRecord());
 
     expect(await client.push(buildCategoryRecord())).toEqual({
       results: [{type: 'category', id: 'category-1', status: 'accepted'}],
-      previousCursor: 1,
-      cursor: 2,
+      previousCursor: cursor,
+      cursor: (await client.pull()).cursor,
     });
   });
 
   test('a repeated push is accepted and leaves the cursor', async () => {
-    await client.push(...buildRecordOfEachType());
+    const {cursor} = await client.push(...buildRecordOfEachType());
 
     const response = await client.push(...buildRecordOfEachType());
 
     expect(getStatuses(response)).toEqual(Array(6).fill('accepted'));
-    expect(response).toMatchObject({previousCursor: 6, cursor: 6});
+    expect(response).toMatchObject({previousCursor: cursor, cursor});
   });
 
   test('a newer version replaces the record and all of its splits', async () => {

@@ -28,14 +28,14 @@ export function pullRecords(
 ): Promise<PullResponse> {
   return dataSet.read(async reader => {
     const latestCursor = reader.syncState.cursor;
-    if (since > latestCursor) {
-      throw new RequestError(
-        'cursorAhead',
-        `since (${since}) is past the data set's cursor (${latestCursor})`,
-      );
-    }
     if (since === latestCursor) {
       return {records: [], cursor: latestCursor, hasMore: false};
+    }
+    if (since > 0 && !(await reader.isSequenceIssued(since))) {
+      throw new RequestError(
+        'cursorAhead',
+        `since (${since}) is not a cursor of this data set`,
+      );
     }
     const page = limitPageBytes(
       await reader.listChanges(since, MAX_PULL_RECORD_COUNT),

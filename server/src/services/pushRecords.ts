@@ -2,6 +2,7 @@ import type Joi from 'joi';
 import {RECORD_TYPES} from '../../../src/domain/records';
 import {RECORD_SCHEMAS} from '../../../src/domain/schemas/recordSchemas';
 import type {
+  Cursor,
   PushResponse,
   PushResult,
   SyncRecord,
@@ -72,6 +73,14 @@ function createResult(record: SyncRecord, winner?: SyncRecord): PushResult {
   };
 }
 
+/**
+ * A push starts no lower than the time in microseconds, so a database that was restored from a dump
+ * never reissues a sequence that a device still holds. The order does not depend on the clock.
+ */
+function getFirstSequence(cursor: Cursor): Cursor {
+  return Math.max(cursor + 1, Date.now() * 1000);
+}
+
 function sumSizes(records: StoredRecord[]): number {
   return records.reduce((sum, {sizeBytes}) => sum + sizeBytes, 0);
 }
@@ -108,21 +117,24 @@ export function pushRecords(
       storedRows.map(({record}) => decryptRecord(dataSet.dataKey, record)),
     );
     const changes = selectChanges(pushedRecords, storedRecords);
+    const firstSequence = getFirstSequence(previous.cursor);
     const newRows = [...changes.values()].map((record, index) => ({
       record: encryptRecord(dataSet.dataKey, record),
-      sequence: previous.cursor + index + 1,
+      sequence: firstSequence + index,
       sizeBytes: Buffer.byteLength(JSON.stringify(record)),
     }));
     const replacedRows = storedRows.filter(({record}) =>
       changes.has(formatRecordKey(record)),
     );
     const next = {
-      cursor: previous.cursor + newRows.length,
+      cursor: newRows.at(-1)?.sequence ?? previous.cursor,
       recordBytes:
         previous.recordBytes + sumSizes(newRows) - sumSizes(replacedRows),
     };
     assertWithinQuota(previous, next, quotaBytes);
-    await writer.upsertRecords(newRows, next);
+    if (newRows.length > 0) {
+      await writer.upsertRecords(newRows, next);
+    }
 
     const winners = new Map([...storedRecords, ...changes]);
     return {

@@ -48,6 +48,8 @@ export interface StoredBackup {
 export interface DataSetReader {
   /** As of the start of the transaction. */
   syncState: SyncState;
+  /** True when `upsertRecords` has stored a record with this sequence, even if it has changed since. */
+  isSequenceIssued(sequence: Cursor): Promise<boolean>;
   /** Returns the first `limit` changes after `since`, by ascending sequence. */
   listChanges(since: Cursor, limit: number): Promise<Change[]>;
   /** Returns the records that exist, in no particular order. */
@@ -60,7 +62,7 @@ export interface DataSetReader {
 }
 
 export interface DataSetWriter extends DataSetReader {
-  /** `records` have distinct keys and ascending sequences. */
+  /** `records`, one or more, have distinct keys and consecutive sequences that end at the cursor of `syncState`. */
   upsertRecords(
     records: readonly StoredRecord[],
     syncState: SyncState,

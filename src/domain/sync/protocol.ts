@@ -5,7 +5,7 @@ export type SyncRecord<Type extends RecordType = RecordType> = {
   [Name in Type]: {type: Name} & RecordByType[Name];
 }[Type];
 
-/** The count of changes that a data set has stored. It is not a time. */
+/** A position in a data set's changes. It only increases, and a device treats its value as opaque. */
 export type Cursor = number;
 
 /** The response of `POST /pairings` and `POST /pairings/rotate`. */
@@ -74,7 +74,7 @@ export const STATUS_BY_ERROR_CODE = {
   notFound: 404,
   /** The file name or order id is already stored with other content. */
   conflict: 409,
-  /** `since` is past the server's cursor, as after a database restore. The device must pull from `null` and push everything. */
+  /** `since` is not a cursor that the database has issued, as after a database restore. The device must pull from `null` and push everything. */
   cursorAhead: 409,
   bodyTooLarge: 413,
   /** The response has a `Retry-After` header, in seconds. */

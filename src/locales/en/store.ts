@@ -13,28 +13,28 @@ export const store = {
   },
   products: {
     'paper-business-3': {
-      name: 'Business checks, 3 per page',
-      description: 'Blank, perforated paper for 8½ × 3½ in checks.',
+      name: 'Business checks, 3\u00a0per\u00a0page',
+      description: 'Blank, perforated paper for checks 8½ inches wide.',
     },
     'paper-business-1': {
       name: 'Business checks with stubs',
       description: 'Blank paper with one check on top and two stubs below.',
     },
     'paper-personal-3': {
-      name: 'Personal checks, 3 per page',
-      description: 'Blank, perforated paper for 6 in checks with side stubs.',
+      name: 'Personal checks, 3\u00a0per\u00a0page',
+      description: 'Blank, perforated paper for 6-inch checks with side stubs.',
     },
     'paper-personal-1': {
-      name: 'Personal checks, 1 per page',
-      description: 'Blank paper with one 6 in check at the top.',
+      name: 'Personal checks, 1\u00a0per\u00a0page',
+      description: 'Blank paper with one 6-inch check at the top.',
     },
     'slips-business': {
       name: 'Business deposit slips',
-      description: 'Blank, perforated paper for three 8½ × 3½ in slips.',
+      description: 'Blank, perforated paper for three slips 8½ inches wide.',
     },
     'slips-personal': {
       name: 'Personal deposit slips',
-      description: 'Blank, perforated paper for three 6 in slips.',
+      description: 'Blank, perforated paper for three 6-inch slips.',
     },
     'envelopes-business': {
       name: 'Business envelopes',
@@ -42,7 +42,7 @@ export const store = {
     },
     'envelopes-personal': {
       name: 'Personal envelopes',
-      description: 'For 6 in checks, with windows for both addresses.',
+      description: 'For 6-inch checks, with windows for both addresses.',
     },
   },
   fitsAccount_one: 'Fits your account: {{name}}',

@@ -4,12 +4,14 @@ import {Columns} from '../../components/Columns';
 import {QueryView} from '../../components/QueryView';
 import {Screen} from '../../components/Screen';
 import {useIsOnline} from '../../components/useIsOnline';
+import {useIsTablet} from '../../components/useIsTablet';
 import {formatCurrency} from '../../domain/money';
 import {priceItems} from '../../domain/supplies/orders';
 import {useAppNavigation} from '../../navigation/routes';
 import {useSuppliesQuery, type SuppliesOverview} from '../../store/suppliesApi';
 import {CheckoutNotice} from './CheckoutNotice';
 import {EmptyCart} from './EmptyCart';
+import {InvoiceNotice} from './InvoiceNotice';
 import {OrderSummary} from './OrderSummary';
 import {ProductCard} from './ProductCard';
 import {useAccounts} from './useAccounts';
@@ -19,6 +21,7 @@ function Cart({cart, hasServer, unconfirmedOrderId}: SuppliesOverview) {
   const navigation = useAppNavigation();
   const accounts = useAccounts();
   const isOnline = useIsOnline();
+  const isTablet = useIsTablet();
   if (cart.length === 0) {
     return (
       <Screen>
@@ -46,7 +49,7 @@ function Cart({cart, hasServer, unconfirmedOrderId}: SuppliesOverview) {
         left={cart.map(item => (
           <ProductCard key={item.sku} {...item} accounts={accounts} />
         ))}
-        right={<OrderSummary cart={cart} />}
+        right={isTablet ? <OrderSummary cart={cart} /> : <InvoiceNotice />}
       />
     </Screen>
   );

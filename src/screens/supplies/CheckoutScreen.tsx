@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {hideMessage} from 'react-native-flash-message';
 import {AppButton} from '../../components/AppButton';
 import {Columns} from '../../components/Columns';
 import {FormScreen} from '../../components/form/FormScreen';
@@ -49,6 +50,8 @@ function CheckoutForm({
     context: ServiceContext,
     values: DeliveryDetails,
   ) {
+    // The error toast of a previous attempt must not cover this attempt's confirmation.
+    hideMessage();
     const {isEarlierAttempt} = await submitOrder(context, values);
     form.leaveForm(() => {
       navigation.popTo('Store');

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
-import {Notice} from '../../components/Notice';
 import {priceItems, type CartItem} from '../../domain/supplies/orders';
+import {InvoiceNotice} from './InvoiceNotice';
 import {OrderLines} from './OrderLines';
 
 /** What the cart costs, and how it is paid. */
@@ -12,11 +12,7 @@ export function OrderSummary({cart}: {cart: CartItem[]}) {
       <Card title={t('store.checkout.yourOrder')}>
         <OrderLines {...priceItems(cart)} />
       </Card>
-      <Notice
-        icon="mail-outline"
-        title={t('store.invoicing.title')}
-        message={t('store.invoicing.message')}
-      />
+      <InvoiceNotice />
     </>
   );
 }

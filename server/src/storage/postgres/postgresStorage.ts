@@ -16,7 +16,12 @@ import {
   replaceCredentials,
 } from './dataSetQueries';
 import {insertOrder, listOrders} from './orderQueries';
-import {findRecords, listChanges, upsertRecords} from './recordQueries';
+import {
+  findRecords,
+  isSequenceIssued,
+  listChanges,
+  upsertRecords,
+} from './recordQueries';
 
 async function bindDataSet(
   client: PoolClient,
@@ -31,6 +36,7 @@ async function bindDataSet(
   const connection = {client, dataSetId};
   return {
     syncState,
+    isSequenceIssued: sequence => isSequenceIssued(connection, sequence),
     listChanges: (since, limit) => listChanges(connection, since, limit),
     findRecords: keys => findRecords(connection, keys),
     upsertRecords: (records, next) => upsertRecords(connection, records, next),

@@ -6,6 +6,19 @@ import type {DataSetConnection} from './connection';
 import {listColumns, TABLE_NAMES} from './recordTables';
 import {findSplits, replaceSplits} from './splitQueries';
 
+export async function isSequenceIssued(
+  {client, dataSetId}: DataSetConnection,
+  sequence: Cursor,
+): Promise<boolean> {
+  const {rows} = await client.query<{isIssued: boolean}>(
+    `SELECT first_sequence <= $2 AS "isIssued" FROM sequence_ranges
+     WHERE data_set_id = $1 AND last_sequence >= $2
+     ORDER BY last_sequence LIMIT 1`,
+    [dataSetId, sequence],
+  );
+  return rows[0]?.isIssued ?? false;
+}
+
 export async function listChanges(
   {client, dataSetId}: DataSetConnection,
   since: Cursor,
@@ -106,6 +119,10 @@ export async function upsertRecords(
     records
       .map(({record}) => record)
       .filter(record => record.type === 'transaction'),
+  );
+  await connection.client.query(
+    'INSERT INTO sequence_ranges VALUES ($1, $2, $3)',
+    [connection.dataSetId, records[0]?.sequence, cursor],
   );
   await connection.client.query(
     'UPDATE data_sets SET cursor = $2, record_bytes = $3 WHERE id = $1',

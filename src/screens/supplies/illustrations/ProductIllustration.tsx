@@ -1,7 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import Svg from 'react-native-svg';
 import {CATALOG, type Sku} from '../../../domain/supplies/catalog';
-import {getTint} from '../../../theme/palette';
 import {suppliesColors} from '../../../theme/suppliesColors';
 import {radius} from '../../../theme/tokens';
 import {EnvelopeDrawing} from './EnvelopeDrawing';
@@ -24,7 +23,7 @@ export function ProductIllustration({sku, variant}: Props) {
       aria-hidden
       style={[
         styles.tile,
-        {height: sideLength, backgroundColor: getTint(colors.line)},
+        {height: sideLength, backgroundColor: colors.backdrop},
       ]}>
       <Svg width={sideLength} height={sideLength} viewBox="0 0 100 100">
         {kind === 'envelopes' ? (
