@@ -1,4 +1,4 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {queryDatabase} from '../../dev/server/temporaryDatabase';
 import {submitOrder} from '../../src/services/supplies/orders';
 import {createTestLedger} from '../support/ledger';
@@ -35,7 +35,9 @@ async function openStore(adapters) {
 
 async function openCart(adapters) {
   await openStore(adapters);
-  await pressControl(/View cart/);
+  const button = await screen.findByRole('button', {name: /View cart/});
+  // The cart reads the network status asynchronously as it mounts.
+  await act(async () => fireEvent.press(button));
 }
 
 async function openCheckout(adapters) {
