@@ -35,10 +35,8 @@ function findChecksPrintedSince(
   );
   return current.flatMap(check => {
     const restored = restoredById.get(check.id);
-    const isPrintedSince =
-      check.printedAt !== null &&
-      (restored ? restored.printedAt === null : check.printedAt > createdAt);
-    if (!isPrintedSince) {
+    const knownUntil = restored ? (restored.printedAt ?? '') : createdAt;
+    if (check.printedAt === null || check.printedAt <= knownUntil) {
       return [];
     }
     const accountId = accountIds.has(check.accountId)
@@ -54,6 +52,29 @@ function findChecksPrintedSince(
   });
 }
 
+function getPaymentKey({accountId, date, payee, amount}: Transaction): string {
+  return JSON.stringify([accountId, date, payee, amount]);
+}
+
+/** Keeps a check void if one of `printedChecks` has replaced it, so that the payment is debited once. */
+function keepRewrittenChecksVoid(
+  restored: Transaction[],
+  current: Transaction[],
+  printedChecks: Transaction[],
+): Transaction[] {
+  const paymentKeys = new Set(printedChecks.map(getPaymentKey));
+  const voidChecks = indexById(
+    current.filter(
+      check => check.state === 'void' && paymentKeys.has(getPaymentKey(check)),
+    ),
+  );
+  return restored.map(check =>
+    voidChecks.has(check.id) && check.state !== 'void'
+      ? reviseAutomatically(check, {state: 'void', reconciledAt: null})
+      : check,
+  );
+}
+
 /** Returns the file's records, except that no check number falls and no printed check becomes unprinted. */
 export function buildRestoredRecords(
   file: BackupFile,
@@ -64,7 +85,16 @@ export function buildRestoredRecords(
   return {
     ...file.records,
     account: raiseCheckNos(account, current.account),
-    transaction: [...indexById([...transaction, ...printedChecks]).values()],
+    transaction: [
+      ...indexById([
+        ...keepRewrittenChecksVoid(
+          transaction,
+          current.transaction,
+          printedChecks,
+        ),
+        ...printedChecks,
+      ]).values(),
+    ],
     // A lighter edition has no categories.
     category: category.length > 0 ? category : [...DEFAULT_CATEGORIES],
   };

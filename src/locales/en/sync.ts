@@ -22,7 +22,7 @@ export const sync = {
   },
   explanations: {
     unpaired:
-      'Use one checkbook on your phone and tablet, and keep backups on the server. Nothing leaves this device until you turn it on.',
+      'Turn it on to share your checkbook and backups between devices. Until then, nothing leaves this device.',
     codeRefused:
       'The code was replaced or the server’s copy was erased. Your entries are safe on this device.',
     offline:
@@ -63,7 +63,7 @@ export const sync = {
     instructions:
       'On a new device, open Settings, then Backup & Sync, and tap “Enter a code”.',
     warning:
-      'Keep this with your blank checks. Anyone who has the code can see your accounts.',
+      'Keep this somewhere safe. Anyone who has the code can see your accounts.',
   },
   actions: {
     replace: {
@@ -95,7 +95,7 @@ export const sync = {
     },
   },
   review: {
-    title: 'Review changes',
+    title: 'Sync review',
     open: 'Review',
     itemCount_one: '1 item to review',
     itemCount_other: '{{count, number}} items to review',
@@ -115,7 +115,7 @@ export const sync = {
       otherDevice: 'Use other device’s',
     },
     keepCurrent: 'Keep current',
-    keepAll: 'Keep current for all {{count}}',
+    keepAll: 'Keep all current versions',
     orphan:
       'Its account was deleted on another device, so it isn’t counted in any balance.',
     orphanWithoutAccount:
@@ -125,7 +125,7 @@ export const sync = {
     discardTitle: 'Discard this item?',
     discardMessage: 'It will be deleted on all your devices.',
     rejected:
-      'The server didn’t accept this, so it’s only on this device. Open it and save it again, or try again.',
+      'The server didn’t accept this, so it’s only on this device. Editing it sends it again.',
     checkNo: 'Check #{{checkNo}}',
     deletedAccount: 'Deleted account',
     yes: 'Yes',

@@ -53,7 +53,7 @@ export function BackupList({
   return (
     <>
       <AppButton
-        icon="backup"
+        icon="save"
         title={t('backup.backUpNow')}
         variant={condition === 'unpaired' ? 'secondary' : 'primary'}
         isLoading={isBackingUp}

@@ -63,7 +63,7 @@ export function BackupRow({backup}: {backup: BackupListItem}) {
         onPress: () => openStoredBackup(backup),
       },
       {
-        icon: 'add-to-drive',
+        icon: 'save-alt',
         title: t('backup.menu.save'),
         subtitle: t('backup.menu.saveHint'),
         onPress: saveCopy,

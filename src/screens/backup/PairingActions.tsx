@@ -17,7 +17,8 @@ const ACTIONS = [
   {name: 'erase', icon: 'delete-forever', callService: eraseServerData},
 ] as const;
 
-export function PairingActions() {
+/** With a refused code, only disconnecting is possible. */
+export function PairingActions({isCodeRefused}: {isCodeRefused: boolean}) {
   const {t} = useTranslation();
   const dialogs = useDialogs();
   const navigation = useAppNavigation();
@@ -43,18 +44,20 @@ export function PairingActions() {
 
   return (
     <Section>
-      {ACTIONS.map(action => (
-        <ListRow
-          key={action.name}
-          icon={action.icon}
-          title={t(`sync.actions.${action.name}.title`)}
-          subtitle={t(`sync.actions.${action.name}.hint`)}
-          color={action.name === 'erase' ? 'moneyOut' : undefined}
-          trailing={null}
-          disabled={isRunning}
-          onPress={() => confirmAndRun(action)}
-        />
-      ))}
+      {ACTIONS.filter(({name}) => !isCodeRefused || name === 'disconnect').map(
+        action => (
+          <ListRow
+            key={action.name}
+            icon={action.icon}
+            title={t(`sync.actions.${action.name}.title`)}
+            subtitle={t(`sync.actions.${action.name}.hint`)}
+            color={action.name === 'erase' ? 'moneyOut' : undefined}
+            trailing={null}
+            disabled={isRunning}
+            onPress={() => confirmAndRun(action)}
+          />
+        ),
+      )}
     </Section>
   );
 }

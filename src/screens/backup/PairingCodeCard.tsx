@@ -15,6 +15,9 @@ import {
 } from '../../services/sync/pairingCodeCopies';
 import {radius, spacing} from '../../theme/tokens';
 
+// Three groups with their hyphens fit the narrowest phone.
+const FIRST_LINE_LENGTH = 15;
+
 export function PairingCodeCard({credential}: {credential: PairingCredential}) {
   const {t} = useTranslation();
   const styles = useStyles();
@@ -43,8 +46,9 @@ export function PairingCodeCard({credential}: {credential: PairingCredential}) {
           color="accent"
           align="center"
           selectable
-          aria-label={[...code].join(' ')}>
-          {code}
+          aria-label={[...code].join(' ')}
+          style={styles.code}>
+          {`${code.slice(0, FIRST_LINE_LENGTH)}\n${code.slice(FIRST_LINE_LENGTH)}`}
         </AppText>
         <AppText variant="caption" color="secondaryText" align="center">
           {credential.serverUrl}
@@ -77,6 +81,7 @@ export function PairingCodeCard({credential}: {credential: PairingCredential}) {
 }
 
 const useStyles = makeStyles(({colors}) => ({
+  code: {letterSpacing: 1},
   codeBox: {
     gap: spacing.xs,
     paddingVertical: spacing.xl,

@@ -5,7 +5,10 @@ import {Notice} from '../../components/Notice';
 import {QueryView} from '../../components/QueryView';
 import {Screen} from '../../components/Screen';
 import {useAppNavigation, useRouteParams} from '../../navigation/routes';
-import {useSyncCredentialQuery} from '../../store/backupApi';
+import {
+  useSyncCredentialQuery,
+  useSyncStatusQuery,
+} from '../../store/backupApi';
 import {PairingActions} from './PairingActions';
 import {PairingCodeCard} from './PairingCodeCard';
 
@@ -14,6 +17,7 @@ export function PairingCodeScreen() {
   const navigation = useAppNavigation();
   const {isNew} = useRouteParams<'PairingCode'>();
   const credentialQuery = useSyncCredentialQuery();
+  const isCodeRefused = useSyncStatusQuery().data?.condition === 'codeRefused';
   return (
     <Screen
       footer={
@@ -25,14 +29,28 @@ export function PairingCodeScreen() {
         {credential =>
           credential ? (
             <>
-              <Notice
-                tone="warning"
-                icon="key"
-                title={t('sync.code.warningTitle')}
-                message={t('sync.code.warning')}
-              />
-              <PairingCodeCard credential={credential} />
-              {!isNew && <PairingActions />}
+              {isCodeRefused ? (
+                <Notice
+                  tone="danger"
+                  title={t('sync.conditions.codeRefused')}
+                  message={t('sync.explanations.codeRefused')}
+                  action={{
+                    label: t('sync.enterNewCode'),
+                    onPress: () => navigation.replace('EnterCode'),
+                  }}
+                />
+              ) : (
+                <>
+                  <Notice
+                    tone="warning"
+                    icon="key"
+                    title={t('sync.code.warningTitle')}
+                    message={t('sync.code.warning')}
+                  />
+                  <PairingCodeCard credential={credential} />
+                </>
+              )}
+              {!isNew && <PairingActions isCodeRefused={isCodeRefused} />}
             </>
           ) : (
             <EmptyState

@@ -3,7 +3,6 @@ import {i18n} from '../../locales/i18n';
 import type {PrintResult} from '../../platform/adapters';
 import {IDENTITY_CALIBRATION} from '../../printing/calibration';
 import {PAGE_WIDTH, POINTS_PER_INCH} from '../../printing/page';
-import {writePdf} from '../../printing/pdf/writePdf';
 import {layOutText} from '../../printing/textLayout';
 import type {ServiceContext} from '../context';
 import {getPrintFonts} from '../printing/printFonts';
@@ -47,7 +46,9 @@ export async function printPairingCode(
     }),
   );
   const name = i18n.t('sync.sheet.title');
-  const pdfBytes = await writePdf([{elements, itemBounds: []}], {
+  // A static import would evaluate pdf-lib at launch.
+  const pdf: typeof import('../../printing/pdf/writePdf') = require('../../printing/pdf/writePdf');
+  const pdfBytes = await pdf.writePdf([{elements, itemBounds: []}], {
     title: name,
     fonts,
     calibration: IDENTITY_CALIBRATION,

@@ -12,6 +12,7 @@ import {
   restoreBackup,
 } from '../../../src/services/backup/restoreBackup';
 import {listCategories} from '../../../src/services/categories';
+import {voidAndRewriteChecks} from '../../../src/services/printing/rewriteChecks';
 import {getSyncStatus} from '../../../src/services/sync/syncStatus';
 import {
   deleteTransaction,
@@ -126,6 +127,19 @@ test('keeps a check that was both written and printed after the backup', async (
   const file = await takeBackup(context);
   const check = await saveTransaction(context, buildCheck({accountId}));
   await markPrinted(context, check);
+
+  await restoreBackup(context, file);
+
+  expect(await getBalance(context, accountId)).toBe(-2_500);
+});
+
+test('debits once for a check that was voided and rewritten after the backup', async () => {
+  const {context, accountId} = await createTestLedger();
+  const check = await saveTransaction(context, buildCheck({accountId}));
+  await markPrinted(context, check);
+  const file = await takeBackup(context);
+  const [replacement] = await voidAndRewriteChecks(context, [check.id]);
+  await markPrinted(context, replacement);
 
   await restoreBackup(context, file);
 

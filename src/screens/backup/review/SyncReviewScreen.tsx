@@ -67,10 +67,7 @@ function ReviewList({review}: {review: SyncReview}) {
         <ConflictCard key={conflict.id} conflict={conflict} names={names} />
       ))}
       {conflicts.length > 1 && (
-        <AppButton
-          title={t('sync.review.keepAll', {count: conflicts.length})}
-          onPress={keepAll}
-        />
+        <AppButton title={t('sync.review.keepAll')} onPress={keepAll} />
       )}
       {hiddenCount > 0 && (
         <AppText variant="label" color="secondaryText" align="center">
