@@ -149,6 +149,9 @@ export async function fillFields(
   }
 }
 
+// Chromium itself logs this for any WebGL canvas on a machine with no GPU.
+const SOFTWARE_RENDERER_NOTICE = /GL Driver Message/;
+
 /** Playwright's `test`, which also fails on any console error or warning. */
 export const test = baseTest.extend<{consoleGuard: void}>({
   consoleGuard: [
@@ -158,6 +161,7 @@ export const test = baseTest.extend<{consoleGuard: void}>({
         'console',
         message =>
           ['error', 'warning'].includes(message.type()) &&
+          !SOFTWARE_RENDERER_NOTICE.test(message.text()) &&
           messages.push(message.text()),
       );
       context.on('weberror', error => messages.push(String(error.error())));

@@ -1,6 +1,7 @@
 import {test, type Page} from '@playwright/test';
 import path from 'node:path';
 import {launchApp, type LaunchOptions} from '../previewAutomation';
+import {scaleText} from './scaleText';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../out/screenshots');
 const SETTLE_MS = 400;
@@ -19,6 +20,10 @@ export function defineScreens(
   test(title, async ({page}, {project}) => {
     await launchApp(page, options);
     await visitScreens(page, async name => {
+      if (project.metadata.fontScale) {
+        await page.waitForTimeout(SETTLE_MS);
+        await scaleText(page, project.metadata.fontScale);
+      }
       for (const colorScheme of ['dark', 'light'] as const) {
         await page.emulateMedia({colorScheme});
         await page.waitForTimeout(SETTLE_MS);

@@ -9,5 +9,10 @@ export default defineConfig(previewConfiguration, {
     {name: 'phone', use: {viewport: DEVICE_SIZES.phone}},
     {name: 'tablet', use: {viewport: DEVICE_SIZES.tablet}},
     {name: 'smallPhone', use: {viewport: DEVICE_SIZES.smallPhone}},
+    {
+      name: 'largeText',
+      use: {viewport: DEVICE_SIZES.phone},
+      metadata: {fontScale: 2},
+    },
   ],
 });

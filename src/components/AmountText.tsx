@@ -10,6 +10,9 @@ interface Props extends AppTextProps {
   isSigned?: boolean;
 }
 
+/** The number of characters in the display size that fit a card on the narrowest phone. */
+const MAX_DISPLAY_LENGTH = 13;
+
 function getAmountColor(amount: Cents, isSigned: boolean): ColorName {
   if (amount < 0) {
     return 'moneyOut';
@@ -21,18 +24,25 @@ function getAmountColor(amount: Cents, isSigned: boolean): ColorName {
 export function AmountText({
   amount,
   isSigned = false,
+  variant,
   color,
   style,
   ...textProps
 }: Props) {
+  const text = isSigned ? formatSignedCurrency(amount) : formatCurrency(amount);
   return (
     <AppText
       numberOfLines={1}
       adjustsFontSizeToFit
       {...textProps}
+      variant={
+        variant === 'display' && text.length > MAX_DISPLAY_LENGTH
+          ? 'title'
+          : variant
+      }
       color={color ?? getAmountColor(amount, isSigned)}
       style={[styles.digits, style]}>
-      {isSigned ? formatSignedCurrency(amount) : formatCurrency(amount)}
+      {text}
     </AppText>
   );
 }

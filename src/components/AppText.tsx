@@ -1,7 +1,7 @@
 import {StyleSheet, Text, type TextProps, type TextStyle} from 'react-native';
 import type {ColorName} from '../theme/palette';
 import {useColors} from '../theme/theme';
-import {fontSize} from '../theme/tokens';
+import {fontSize, MAX_DISPLAY_FONT_SCALE} from '../theme/tokens';
 
 export interface AppTextProps extends TextProps {
   variant?: keyof typeof fontSize;
@@ -26,7 +26,15 @@ export function AppText({
     textAlign: align,
     ...(weight && {fontWeight: FONT_WEIGHTS[weight]}),
   };
-  return <Text {...textProps} style={[styles[variant], overrides, style]} />;
+  return (
+    <Text
+      maxFontSizeMultiplier={
+        variant === 'display' ? MAX_DISPLAY_FONT_SCALE : undefined
+      }
+      {...textProps}
+      style={[styles[variant], overrides, style]}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

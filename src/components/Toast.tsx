@@ -5,9 +5,10 @@ import FlashMessage, {
   showMessage,
   type MessageOptions,
 } from 'react-native-flash-message';
+import Animated, {FadeIn} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {darkPalette} from '../theme/palette';
-import {radius, sizes, spacing} from '../theme/tokens';
+import {radius, sizes, spacing, TRANSITION_MS} from '../theme/tokens';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
 import type {LabeledAction} from './Notice';
@@ -44,7 +45,10 @@ function Toast({
   const styles = useStyles();
   const {color, icon} = TONES[tone];
   return (
-    <View role="alert" style={styles.toast}>
+    <Animated.View
+      entering={FadeIn.duration(TRANSITION_MS)}
+      role="alert"
+      style={styles.toast}>
       {/* The toast is dark in both themes. */}
       <Icon name={icon} size="md" customColor={darkPalette[color]} />
       <AppText variant="label" color="messageText" style={styles.text}>
@@ -62,7 +66,7 @@ function Toast({
           </AppText>
         </Touchable>
       )}
-    </View>
+    </Animated.View>
   );
 }
 
@@ -77,7 +81,7 @@ export function ToastHost() {
         styles.host,
         {top: insets.top + sizes.row + spacing.md, left: margin, right: margin},
       ]}>
-      <FlashMessage position="top" MessageComponent={Toast} />
+      <FlashMessage position="top" animated={false} MessageComponent={Toast} />
     </View>
   );
 }

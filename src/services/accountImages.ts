@@ -3,19 +3,16 @@ import {
   listLiveRecords,
   saveRecords,
 } from '../database/recordQueries';
-import {
-  IMAGE_ROLES,
-  type Account,
-  type ImageAsset,
-  type ImageRole,
-} from '../domain/records';
+import {IMAGE_ROLES, type Account, type ImageRole} from '../domain/records';
 import {reviseRecord} from '../domain/revisions';
 import {imageAssetSchema} from '../domain/schemas/imageAssetSchema';
 import {parseWithSchema} from '../domain/validation';
 import type {SqlDriver} from '../platform/adapters';
+import type {PngImage} from '../printing/page';
 import {createBaseRecord, type ServiceContext} from './context';
 
-export type PngImage = Pick<ImageAsset, 'pngBase64' | 'width' | 'height'>;
+export type {PngImage};
+
 export type AccountImages = Record<ImageRole, PngImage | null>;
 /** An absent role keeps its image, and `null` removes it. */
 export type AccountImageChanges = Partial<AccountImages>;

@@ -11,6 +11,9 @@ export const fontSize = {
   display: 34,
 } as const;
 
+/** Text of `fontSize.display` and above is already large, so the device's text size enlarges it by at most this. */
+export const MAX_DISPLAY_FONT_SCALE = 1.2;
+
 export const iconSize = {sm: 16, md: 20, lg: 24, xl: 44} as const;
 
 export const sizes = {

@@ -7,7 +7,7 @@ import {formatAmountInWords} from '../../domain/amountInWords';
 import {MAX_AMOUNT} from '../../domain/limits';
 import {formatAmount, parseAmountCents} from '../../domain/money';
 import {useColors} from '../../theme/theme';
-import {fontSize, spacing} from '../../theme/tokens';
+import {fontSize, MAX_DISPLAY_FONT_SCALE, spacing} from '../../theme/tokens';
 import {AppText} from '../AppText';
 import {FieldError} from '../form/FieldError';
 import {useFormField} from '../form/useFormField';
@@ -15,8 +15,6 @@ import type {PaymentValues} from './paymentValues';
 
 const HERO_FONT_SIZE = 48;
 const MAX_HERO_LENGTH = 9;
-// The text is already very large, and scaling it further would cut off digits.
-const MAX_FONT_SCALE = 1.1;
 
 /** The field `amount`, with its words underneath. */
 export function LargeAmountField({autoFocus = false}: {autoFocus?: boolean}) {
@@ -56,7 +54,7 @@ export function LargeAmountField({autoFocus = false}: {autoFocus?: boolean}) {
         inputMode="decimal"
         placeholder="0.00"
         placeholderTextColor={colors.outline}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
         style={[
           styles.input,
           field.value.length > MAX_HERO_LENGTH && styles.longInput,

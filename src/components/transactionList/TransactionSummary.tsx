@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import type {Category} from '../../domain/records';
 import {getSignedAmount, isWaitingToPrint} from '../../domain/transactionRules';
 import type {RegisterRow} from '../../services/register';
@@ -24,6 +24,7 @@ export function TransactionSummary({
   category,
 }: Props) {
   const {t} = useTranslation();
+  const {fontScale} = useWindowDimensions();
   const {kind, payee, checkNo, splits, state, amount} = transaction;
   const isVoid = state === 'void';
   const isSplit = splits.length > 1;
@@ -38,7 +39,11 @@ export function TransactionSummary({
         <CategoryIcon category={category} />
       )}
       <View style={styles.columns}>
-        <View style={styles.description}>
+        <View
+          style={[
+            styles.description,
+            {flexBasis: MIN_PAYEE_WIDTH * fontScale},
+          ]}>
           <AppText
             weight="medium"
             color={isVoid ? 'secondaryText' : 'text'}
@@ -102,7 +107,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: spacing.sm,
   },
-  description: {flexGrow: 1, flexShrink: 1, flexBasis: MIN_PAYEE_WIDTH},
+  description: {flexGrow: 1, flexShrink: 1},
   details: {
     flexDirection: 'row',
     flexWrap: 'wrap',

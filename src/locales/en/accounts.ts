@@ -52,8 +52,8 @@ export const accounts = {
     nextCheckNo: 'Next check number',
     size: 'Check size',
     sizes: {
-      personal: 'Personal (6 in wide)',
-      business: 'Business (8½ in wide)',
+      personal: 'Personal, 6 in',
+      business: 'Business, 8½ in',
     },
     format: 'Paper',
     formats: {
@@ -70,8 +70,8 @@ export const accounts = {
         'The paper already has your name, bank numbers and lines. Checkwright fills it in.',
     },
     checksPerPage: 'Checks per page',
-    perPage_one: '1 per page',
-    perPage_other: '{{count}} per page (recommended)',
+    perPage: '{{perPage}} per page',
+    perPageHint: '3 is best: unused checks can go back into the printer',
     printCopy: 'Print a copy for my records',
     printCopyHint: 'Adds a page marked COPY',
     delete: 'Delete account',

@@ -74,6 +74,7 @@ export function AccountForm({account, images: storedImages}: Props) {
             <AccountSection />
             <OwnerSection />
             <BankSection />
+            {isTablet && <OptionalBankSection />}
           </>
         }
         right={
@@ -89,7 +90,7 @@ export function AccountForm({account, images: storedImages}: Props) {
                 }))
               }
             />
-            <OptionalBankSection />
+            {!isTablet && <OptionalBankSection />}
             {account && (
               <DeleteAccountButton
                 account={account}

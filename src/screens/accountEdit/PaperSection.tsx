@@ -63,9 +63,10 @@ export function PaperSection() {
         name="perPage"
         label={t('accounts.edit.checksPerPage')}
         icon="table-rows"
+        hint={t('accounts.edit.perPageHint')}
         options={CHECKS_PER_PAGE.map(value => ({
           value,
-          label: t('accounts.edit.perPage', {count: value}),
+          label: t('accounts.edit.perPage', {perPage: value}),
         }))}
       />
       <PaperDrawing paper={values} />

@@ -8,12 +8,13 @@ import {Columns} from '../../components/Columns';
 import {FieldRow} from '../../components/form/FieldRow';
 import {ListRow} from '../../components/ListRow';
 import {Notice} from '../../components/Notice';
+import {LiveCheck} from '../../components/printing/LiveCheck';
 import {Screen} from '../../components/Screen';
 import {Section} from '../../components/Section';
 import {useScreenHeader} from '../../components/useScreenHeader';
 import {formatAmountInWords} from '../../domain/amountInWords';
 import {formatDate, getLocalDate} from '../../domain/dates';
-import type {Transaction} from '../../domain/records';
+import type {Account, Transaction} from '../../domain/records';
 import {useAppNavigation} from '../../navigation/routes';
 import {useCategoryLookup} from '../../store/useCategoryLookup';
 import {TransactionActionsSection} from './TransactionActionsSection';
@@ -21,7 +22,13 @@ import {getTransactionTitle} from './transactionTitle';
 import {useSaveFavorite} from './useSaveFavorite';
 
 /** The read-only view of a printed or void transaction. */
-export function TransactionDetails({transaction}: {transaction: Transaction}) {
+export function TransactionDetails({
+  transaction,
+  account,
+}: {
+  transaction: Transaction;
+  account: Account;
+}) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const categories = useCategoryLookup();
@@ -98,6 +105,9 @@ export function TransactionDetails({transaction}: {transaction: Transaction}) {
         }
         right={
           <>
+            {state !== 'void' && (
+              <LiveCheck account={account} check={transaction} />
+            )}
             {splits.length > 0 && (
               <Section>
                 {splits.map(split => (

@@ -16,7 +16,12 @@ function TransactionEditor({data}: {data: TransactionFormData}) {
     data.transaction !== null && !isEditable(data.transaction),
   );
   if (isReadOnly && data.transaction) {
-    return <TransactionDetails transaction={data.transaction} />;
+    return (
+      <TransactionDetails
+        transaction={data.transaction}
+        account={data.account}
+      />
+    );
   }
   return <TransactionForm data={data} defaultDate={date ?? today} />;
 }
