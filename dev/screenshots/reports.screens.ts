@@ -40,6 +40,8 @@ defineScreens(
     await clickButton(page, 'All time');
     await scrollToHeading(page, 'Income and expenses');
     await captureScreen('reports-ten-years');
+    await scrollToHeading(page, 'Totals');
+    await captureScreen('reports-totals');
     await clickButton(page, 'Export CSV');
     await captureScreen('export');
   },

@@ -10,8 +10,8 @@ export const reconcile = {
   statementTitle: 'Statement of {{date}}',
   editStatement: 'Edit statement',
   startingBalance: 'Starting balance',
-  deposits: 'Checked deposits',
-  payments: 'Checked payments',
+  deposits: 'Cleared deposits',
+  payments: 'Cleared payments',
   clearedBalance: 'Cleared balance',
   statementBalance: 'Statement balance',
   balanced: 'No difference',
@@ -30,6 +30,6 @@ export const reconcile = {
   finished_other: '{{count}} entries reconciled',
   errors: {
     notBalanced:
-      'Your checked entries are {{difference}} away from the statement. The difference must be zero to finish.',
+      'Your cleared entries are {{difference}} away from the statement. The difference must be zero to finish.',
   },
 } as const;

@@ -5,6 +5,7 @@ import {useDialogs} from '../../components/dialogs/useDialogs';
 import {FormScreen} from '../../components/form/FormScreen';
 import {useAppForm} from '../../components/form/useAppForm';
 import {IconButton} from '../../components/IconButton';
+import {Notice} from '../../components/Notice';
 import {Section} from '../../components/Section';
 import {KindField} from '../../components/transactionForm/KindField';
 import {LargeAmountField} from '../../components/transactionForm/LargeAmountField';
@@ -92,14 +93,19 @@ export function FavoriteEditScreen() {
           <>
             <KindField />
             <LargeAmountField />
-            <Section footer={t('favorites.amountHint')}>
+            <Section>
               <PayeeField />
               <MemoField />
               {form.values.kind === 'check' && <PayeeAddressField />}
             </Section>
           </>
         }
-        right={<SplitsSection />}
+        right={
+          <>
+            <SplitsSection />
+            <Notice message={t('favorites.amountHint')} />
+          </>
+        }
       />
     </FormScreen>
   );

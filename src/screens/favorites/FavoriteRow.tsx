@@ -84,5 +84,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.sm,
   },
-  description: {flexGrow: 1, flexBasis: '50%'},
+  description: {flexGrow: 1, flexBasis: '35%'},
 });

@@ -1,25 +1,40 @@
 import {makeStyles} from '@rneui/themed';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, useWindowDimensions, View} from 'react-native';
-import {AmountText} from '../../components/AmountText';
-import {AppText, type AppTextProps} from '../../components/AppText';
+import {useWindowDimensions, View} from 'react-native';
 import {Card} from '../../components/Card';
 import {Touchable} from '../../components/Touchable';
 import type {Period, PeriodUnit} from '../../domain/dateRanges';
 import {formatSignedCurrency} from '../../domain/money';
+import type {Cents} from '../../domain/records';
 import {getNetAmount, type CashFlow, type Report} from '../../domain/reports';
 import {fontSize, sizes, spacing} from '../../theme/tokens';
 import {formatPeriod} from './periodLabels';
+import {TotalsCells, TotalsHeading, type ColumnWidths} from './TotalsCells';
 
-const AMOUNT_COLUMNS = [
-  {name: 'income', getAmount: (flow: CashFlow) => flow.income},
-  {name: 'expense', getAmount: (flow: CashFlow) => flow.expense},
-  {name: 'net', getAmount: getNetAmount},
-] as const;
-/** The mean width of a character of an amount, with room for bold digits. */
-const CHARACTER_WIDTH = fontSize.caption * 0.56;
+/** The width of a bold digit. Separators are narrower, which leaves the gap between columns. */
+const CHARACTER_WIDTH = fontSize.caption * 0.58;
 /** Holds a month and year, or a heading. */
 const MIN_CELL_LENGTH = 8;
+
+function estimateColumnWidths(
+  flows: readonly CashFlow[],
+  fontScale: number,
+): ColumnWidths {
+  const estimateWidth = (amounts: Cents[]) =>
+    Math.max(
+      MIN_CELL_LENGTH,
+      ...amounts.map(amount => formatSignedCurrency(amount).length),
+    ) *
+    CHARACTER_WIDTH *
+    fontScale;
+  return {
+    period: estimateWidth([]),
+    income: estimateWidth(flows.map(flow => flow.income)),
+    expense: estimateWidth(flows.map(flow => flow.expense)),
+    net: estimateWidth(flows.map(getNetAmount)),
+  };
+}
 
 interface Props {
   report: Report;
@@ -27,100 +42,57 @@ interface Props {
   onSelect(period: Period): void;
 }
 
-/** Newest first. It scrolls sideways when its amounts are too wide, so that no digit is cut off. */
+/** Newest first. When the columns do not fit, each row stacks its amounts, so that no digit is cut off. */
 export function TotalsTable({report: {total, periods}, unit, onSelect}: Props) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {fontScale} = useWindowDimensions();
-  const rows = [...periods[unit]].reverse();
-  const getCellStyle = (length: number) => [
-    styles.cell,
-    {minWidth: Math.max(length, MIN_CELL_LENGTH) * CHARACTER_WIDTH * fontScale},
-  ];
-  const periodStyle = getCellStyle(MIN_CELL_LENGTH);
-  const columns = AMOUNT_COLUMNS.map(column => ({
-    ...column,
-    style: getCellStyle(
-      Math.max(
-        ...[total, ...rows].map(
-          flow => formatSignedCurrency(column.getAmount(flow)).length,
-        ),
-      ),
-    ),
-  }));
-
-  function renderCells(
-    label: string,
-    flow: CashFlow,
-    weight?: AppTextProps['weight'],
-  ) {
-    const textProps = {variant: 'caption', weight} as const;
-    return (
-      <>
-        <AppText {...textProps} style={periodStyle}>
-          {label}
-        </AppText>
-        {columns.map(({name, getAmount, style}) => (
-          <AmountText
-            key={name}
-            {...textProps}
-            align="right"
-            style={style}
-            amount={getAmount(flow)}
-            isSigned={name === 'net'}
-          />
-        ))}
-      </>
-    );
-  }
-
-  const headingProps = {
-    variant: 'caption',
-    weight: 'medium',
-    color: 'secondaryText',
-  } as const;
+  const [availableWidth, setAvailableWidth] = useState(Infinity);
+  const flows = [...periods[unit]].reverse();
+  const columnWidths = estimateColumnWidths([total, ...flows], fontScale);
+  const requiredWidth = Object.values(columnWidths).reduce(
+    (sum, width) => sum + width,
+  );
+  const widths = requiredWidth <= availableWidth ? columnWidths : null;
   return (
     <Card title={t('reports.totals')}>
-      <ScrollView horizontal contentContainerStyle={styles.table}>
-        <View style={styles.table}>
-          <View style={styles.heading}>
-            <AppText {...headingProps} style={periodStyle}>
-              {t(`reports.units.${unit}`)}
-            </AppText>
-            {columns.map(({name, style}) => (
-              <AppText key={name} {...headingProps} align="right" style={style}>
-                {t(`reports.${name}`)}
-              </AppText>
-            ))}
-          </View>
-          {rows.map(flow => (
-            <Touchable
-              key={flow.period}
-              feedback="highlight"
-              onPress={() => onSelect(flow.period)}
-              style={styles.row}>
-              {renderCells(formatPeriod(flow.period), flow)}
-            </Touchable>
-          ))}
-          <View accessible style={styles.row}>
-            {renderCells(t('reports.total'), total, 'bold')}
-          </View>
+      <View
+        onLayout={event => setAvailableWidth(event.nativeEvent.layout.width)}>
+        {widths && (
+          <TotalsHeading label={t(`reports.units.${unit}`)} widths={widths} />
+        )}
+        {flows.map(flow => (
+          <Touchable
+            key={flow.period}
+            feedback="highlight"
+            onPress={() => onSelect(flow.period)}
+            style={styles.row}>
+            <TotalsCells
+              label={formatPeriod(flow.period)}
+              flow={flow}
+              widths={widths}
+            />
+          </Touchable>
+        ))}
+        <View accessible style={styles.row}>
+          <TotalsCells
+            label={t('reports.total')}
+            flow={total}
+            widths={widths}
+            isTotal
+          />
         </View>
-      </ScrollView>
+      </View>
     </Card>
   );
 }
 
 const useStyles = makeStyles(({colors}) => ({
-  table: {flexGrow: 1},
-  heading: {flexDirection: 'row', gap: spacing.xs, paddingBottom: spacing.sm},
   row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
+    justifyContent: 'center',
     minHeight: sizes.touchTarget,
+    paddingVertical: spacing.sm,
     borderTopWidth: 1,
     borderTopColor: colors.divider,
   },
-  cell: {flexGrow: 1},
 }));
