@@ -172,3 +172,40 @@ for (const deviceScaleFactor of [1, 3]) {
     });
   });
 }
+
+test.describe('touch screen', () => {
+  test.use({hasTouch: true, deviceScaleFactor: 2});
+
+  test('a pinch enlarges the check', async ({page, context}) => {
+    await launchApp(page, {scenarios: ['checkPapers', 'unlocked']});
+    await openCheckPreview(page, 'Business');
+    const initialHeight = measureMicrHeight(await capturePreview(page));
+    const {x, y, width, height} = await page
+      .getByRole('img', {name: /⑆/})
+      .last()
+      .boundingBox();
+    const session = await context.newCDPSession(page);
+    const touchAt = (type, distance) =>
+      session.send('Input.dispatchTouchEvent', {
+        type,
+        touchPoints: [-1, 1].map(side => ({
+          x: x + width / 2 + side * distance,
+          y: y + height - 10,
+        })),
+      });
+
+    await touchAt('touchStart', 20);
+    for (const distance of [30, 40, 50, 60, 70, 80, 90]) {
+      await touchAt('touchMove', distance);
+    }
+    await session.send('Input.dispatchTouchEvent', {
+      type: 'touchEnd',
+      touchPoints: [],
+    });
+
+    await expect(page.getByRole('button', {name: 'Zoom out'})).toBeVisible();
+    expect(measureMicrHeight(await capturePreview(page))).toBeGreaterThan(
+      1.3 * initialHeight,
+    );
+  });
+});

@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useAppNavigation} from '../../navigation/routes';
 import {usePaperSettingsQuery} from '../../store/printingApi';
 import {sizes, spacing} from '../../theme/tokens';
@@ -38,7 +38,9 @@ export function JobPreviewBody({
 }: Props) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const isTablet = useIsTablet();
+  const {width, height} = useWindowDimensions();
+  // On an upright tablet, a pane beside the check would leave it no larger than on a phone.
+  const isSideBySide = useIsTablet() && width > height;
   const {preview} = paperProps;
   const {data: paperSettings} = usePaperSettingsQuery(preview.paper);
   const {startPrinting, isPrinting, progress} = usePrintAction(
@@ -47,7 +49,7 @@ export function JobPreviewBody({
   );
   return (
     <Screen
-      isWide
+      isWide={isSideBySide}
       footer={
         <>
           {progress !== null && (
@@ -62,15 +64,15 @@ export function JobPreviewBody({
           />
         </>
       }>
-      <View style={isTablet ? styles.row : styles.stack}>
-        <View style={[styles.stack, isTablet && styles.mainPane]}>
+      <View style={isSideBySide ? styles.row : styles.stack}>
+        <View style={[styles.stack, isSideBySide && styles.mainPane]}>
           {summary}
           <JobViewer
             pages={preview.pages}
             stockSheetCount={preview.stockSheetCount}
           />
         </View>
-        <View style={[styles.stack, isTablet && styles.sidePane]}>
+        <View style={[styles.stack, isSideBySide && styles.sidePane]}>
           {notices}
           {preview.isVoid && (
             <Notice

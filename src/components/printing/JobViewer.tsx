@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {PAGE_BOUNDS, type Page} from '../../printing/page';
 import type {JobPages} from '../../services/printing/printJob';
 import {spacing} from '../../theme/tokens';
@@ -8,6 +8,9 @@ import {AppText} from '../AppText';
 import {IconButton} from '../IconButton';
 import {PageView} from './PageView';
 import {ZoomablePageView} from './ZoomablePageView';
+
+/** Of the window's height. It keeps the buttons under a whole sheet in view. */
+const MAX_HEIGHT_SHARE = 0.55;
 
 function listItemViews(pages: readonly Page[]) {
   return pages.flatMap(({elements, itemBounds}) =>
@@ -21,6 +24,7 @@ export function JobViewer({
   stockSheetCount,
 }: Pick<JobPages, 'pages' | 'stockSheetCount'>) {
   const {t} = useTranslation();
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_SHARE;
   const [showsSheets, setShowsSheets] = useState(false);
   const [requestedIndex, setRequestedIndex] = useState(0);
   const [isZoomed, setIsZoomed] = useState(false);
@@ -44,11 +48,17 @@ export function JobViewer({
   return (
     <View style={styles.viewer}>
       {view && (
-        <ZoomablePageView
-          {...view}
-          isZoomed={isZoomed}
-          onZoomedChange={setIsZoomed}
-        />
+        <View
+          style={[
+            styles.picture,
+            {maxWidth: (maxHeight * view.region.width) / view.region.height},
+          ]}>
+          <ZoomablePageView
+            {...view}
+            isZoomed={isZoomed}
+            onZoomedChange={setIsZoomed}
+          />
+        </View>
       )}
       <View style={styles.toolbar}>
         <View style={styles.pager}>
@@ -123,6 +133,7 @@ export function JobViewer({
 
 const styles = StyleSheet.create({
   viewer: {gap: spacing.xs},
+  picture: {width: '100%', alignSelf: 'center'},
   toolbar: {flexDirection: 'row', alignItems: 'center'},
   pager: {flex: 1, flexDirection: 'row', alignItems: 'center'},
   position: {flexShrink: 1},
