@@ -14,6 +14,13 @@ describe('signs', () => {
     expect(await readAmounts(text)).toEqual([-500, -600, 23]);
   });
 
+  test('keeps the signs of payments that the user received', async () => {
+    const text =
+      'Date,Type,Amount\n1/4/27,Web Payment,5\n1/5/27,Web Payment,6\n1/6/27,Transfer,-9';
+
+    expect(await readAmounts(text)).toEqual([500, 600, -900]);
+  });
+
   test('reads one negative debit among unsigned ones as a reversal', async () => {
     const text =
       'Date,Type,Amount\n1/4/27,debit,5\n1/5/27,debit,6\n1/6/27,debit,-5';
@@ -129,6 +136,17 @@ describe('rows', () => {
     const text = buildCsv('1/4/27,New Balance,-5', '1/31/27,Ending Balance,95');
 
     expect(await readAmounts(text)).toEqual([-500]);
+  });
+
+  test('tells a dated total from a shop named Total', async () => {
+    const text = buildCsv(
+      '1/4/27,Shop,-5',
+      '1/5/27,Shop,-1',
+      '1/6/27,Total,-7',
+      '1/31/27,Total,-13',
+    );
+
+    expect(await readAmounts(text)).toEqual([-500, -100, -700]);
   });
 
   test('reports the rows of a second table with other columns', async () => {

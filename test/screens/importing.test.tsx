@@ -61,7 +61,7 @@ test('shows new, matched, already imported and unread rows before writing', asyn
   );
 
   for (const label of ['New 1', 'Matched 1', 'Already imported 1']) {
-    expect(await screen.findByText(label)).toBeOnTheScreen();
+    expect(await screen.findByLabelText(label)).toBeOnTheScreen();
   }
   await pressControl('Left out 1');
   expect(
@@ -188,18 +188,18 @@ test('explains why a file is refused', async () => {
 
 test('shows an updated review when the register changed meanwhile', async () => {
   await openFile(buildCsv('2027-01-10,Market,-25.00'));
-  await screen.findByText('New 1');
+  await screen.findByLabelText('New 1');
   await addEntry(buildWithdrawal);
 
   await pressControl('Import 1 entry');
 
   expect(await screen.findByText(/Your register changed/)).toBeOnTheScreen();
-  expect(await screen.findByText('Matched 1')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Matched 1')).toBeOnTheScreen();
 });
 
 test('keeps the review and says why when the save fails', async () => {
   await openFile(buildCsv('2027-01-04,Coffee,-5.00'));
-  await screen.findByText('New 1');
+  await screen.findByLabelText('New 1');
   jest
     .spyOn(ledger.adapters.sqlDriver, 'execute')
     .mockRejectedValueOnce(new Error('database or disk is full'));
@@ -207,5 +207,5 @@ test('keeps the review and says why when the save fails', async () => {
   await pressControl('Import 1 entry');
 
   expect(await screen.findByText(/out of storage/)).toBeOnTheScreen();
-  expect(await screen.findByText('New 1')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('New 1')).toBeOnTheScreen();
 });

@@ -48,7 +48,7 @@ const NAME_PATTERNS: Record<NamedRole, RegExp[]> = {
     /^account(?:name|nickname)?$/,
     /^(?:account|acct)(?:no|num|number|id)$/,
   ],
-  status: [/^(?:(?:transaction|posting)?status|cleared|clr|reconciled)$/],
+  status: [/^(?:(?:transaction|posting)?status|state|cleared|clr|reconciled)$/],
   currency: [/^currency(?:code)?$/],
   bankId: [
     /^(?:fitid|(?:transaction|txn|unique)?id|transaction(?:no|number))$/,

@@ -8,7 +8,7 @@ import {
 } from '../fileAmounts';
 import type {CsvColumns, CsvMapping, UnreadReason} from '../fileModel';
 import {getCell} from './csvTable';
-import {readDirections, type Direction} from './directionWords';
+import {isExplicitDebit, readDirections} from './directionWords';
 
 type RowAmount = Cents | UnreadReason;
 
@@ -54,18 +54,21 @@ function combineDebitAndCredit(debit: RowAmount, credit: RowAmount): RowAmount {
   return debit !== 0 && credit !== 0 ? 'debitAndCredit' : credit - debit;
 }
 
-/** A type column gives the sign only when the amounts of the debit rows do not. */
+/** A column with negative amounts is signed, unless most rows that are explicitly debits are positive. */
 function applyDirections(
   amounts: RowAmount[],
-  directions: Direction[],
+  directionValues: string[],
 ): RowAmount[] {
-  const debits = amounts.filter((_, index) => directions[index] === -1);
+  const debits = amounts.filter((_, index) =>
+    isExplicitDebit(directionValues[index] ?? ''),
+  );
   const hasNegative = amounts.some(
     amount => typeof amount === 'number' && amount < 0,
   );
   if (hasNegative && getPositiveLead(debits) <= 0) {
     return amounts;
   }
+  const directions = readDirections(directionValues);
   return amounts.map((amount, index) => {
     if (typeof amount === 'string' || amount === 0) {
       return amount;
@@ -94,7 +97,7 @@ function signAmounts(
     );
   }
   return directionValues && !signs.has('+') && !signs.has('debit')
-    ? applyDirections(amounts, readDirections(directionValues))
+    ? applyDirections(amounts, directionValues)
     : amounts;
 }
 

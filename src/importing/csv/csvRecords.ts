@@ -13,7 +13,7 @@ export interface CsvRecord {
   defect: UnreadReason | null;
 }
 
-const TOTAL_LABEL =
+export const TOTAL_LABEL =
   /^(?:(?:grand|sub|net)[ -]?)?totals?(?: (?:debits|credits|deposits|withdrawals|inflows|outflows))?:?$/i;
 
 export function getAmountText(cells: string[], columns: CsvColumns): string {

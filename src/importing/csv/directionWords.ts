@@ -6,7 +6,7 @@ const CREDIT_WORDS =
 const DEBIT_WORDS = /debit|withdraw|outflow|^(?:dr|db|w|out|-)$/;
 // These mean money out only when no word above is present: a "check deposit" is money in.
 const PAYMENT_WORDS =
-  /\b(?:check|cheque|draft|payment|bill ?pay|purchase|sale|pos|atm|fee|charge|expense|sent)s?\b/;
+  /\b(?:check|cheque|draft|payment|bill ?pay|purchase|point of sale|pos|atm|fee|charge|expense|sent)s?\b/;
 
 function readDirection(value: string): Direction {
   const words = value
@@ -24,6 +24,11 @@ function readDirection(value: string): Direction {
   }
   // U.S. Bank puts a check's number in place of its type.
   return isDebit || PAYMENT_WORDS.test(words) || /^\d+$/.test(words) ? -1 : 0;
+}
+
+/** True for a value such as "Debit" or "DR". A "Payment" may be one that the user received. */
+export function isExplicitDebit(value: string): boolean {
+  return /^(?:debit|withdrawal|dr|db)$/i.test(value);
 }
 
 /** Returns the direction that each value of a type column states. */

@@ -14,7 +14,13 @@ import {getCell, type CsvTable} from './csvTable';
 type OwnColumns = Partial<Record<CsvColumn, number>>;
 
 // No bank uses these names together. The other columns may have been removed in a spreadsheet.
-const IDENTIFYING_COLUMNS: CsvColumn[] = ['Date', 'Kind', 'Amount', 'State'];
+const IDENTIFYING_COLUMNS: CsvColumn[] = [
+  'Date',
+  'Kind',
+  'Payee',
+  'Amount',
+  'State',
+];
 
 /** Returns the column indexes if `table` is a register that this app exported. */
 export function findOwnColumns(table: CsvTable): OwnColumns | null {

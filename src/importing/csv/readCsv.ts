@@ -10,6 +10,7 @@ import type {
 import {joinMemoParts} from '../fileRows';
 import {assertRowCount} from '../importLimits';
 import type {RawFile, RawRow} from '../rawRow';
+import {markBalanceRows} from './balanceRows';
 import {findCurrencyInName} from './columnNames';
 import {readCsvAmounts} from './csvAmounts';
 import {getAmountText, listCsvRecords, type CsvRecord} from './csvRecords';
@@ -22,12 +23,9 @@ import {
 import {detectMapping} from './detectMapping';
 import {completeOwnRow, findOwnColumns, getOwnMapping} from './ownExport';
 
-const BALANCE_LABEL =
-  /^(?:(?:beginning|ending|closing|previous|daily(?: ending)?) balance|balance (?:brought |carried )?forward)\b/i;
-
 const STATUS_PATTERNS: [RowStatus, RegExp][] = [
   ['pending', /^(?:pending|processing|scheduled|(?:on )?hold|authori[sz])/i],
-  ['void', /^(?:void|cancel|declined|denied|failed|rejected)/i],
+  ['void', /^(?:void|cancel|declined|denied|failed|rejected|reverted)/i],
   ['uncleared', /^(?:uncleared|not cleared|outstanding|no?$|false$)/i],
   ['reconciled', /^(?:reconciled|r)$/i],
 ];
@@ -98,10 +96,6 @@ function readRawRows(
   );
 }
 
-function excludeBalanceRow(row: RawRow): RawRow {
-  return BALANCE_LABEL.test(row.payee) ? {...row, amount: 'balanceRow'} : row;
-}
-
 export async function readCsv(
   text: string,
   options: ReadOptions,
@@ -139,6 +133,8 @@ export async function readCsv(
     format: 'csv',
     layoutKey,
     csvLayout: {columns, mapping, isGuessed},
-    rows: await readRawRows(table, mapping, excludeBalanceRow, options),
+    rows: markBalanceRows(
+      await readRawRows(table, mapping, row => row, options),
+    ),
   };
 }

@@ -78,23 +78,23 @@ export const importing = {
   },
   groups: {
     attention: {
-      label: 'Needs a look {{countText}}',
+      label: 'Needs a look',
       hint: 'Check these before you import.',
     },
     new: {
-      label: 'New {{countText}}',
+      label: 'New',
       hint: 'These will be added. Tap one to leave it out.',
     },
     matched: {
-      label: 'Matched {{countText}}',
+      label: 'Matched',
       hint: 'You already have these. Any that the file shows as cleared will be marked cleared.',
     },
     duplicate: {
-      label: 'Already imported {{countText}}',
+      label: 'Already imported',
       hint: 'These came in with an earlier file, so nothing changes.',
     },
     leftOut: {
-      label: 'Left out {{countText}}',
+      label: 'Left out',
       hint: 'These won’t be imported. Add any that you need by hand.',
     },
   },
@@ -200,7 +200,7 @@ export const importing = {
     extraCells:
       'It has more cells than the other rows, probably from a comma in a name or an amount.',
     outsideTable: 'It’s in a separate table with different columns.',
-    balanceRow: 'It’s a balance, not a transaction.',
+    balanceRow: 'It’s a balance or a total, not a transaction.',
     mergedRecords: 'Two transactions run together with no ^ between them.',
     incomplete: 'The file ends in the middle of it.',
     investment: 'It’s an investment trade, which a checkbook can’t hold.',

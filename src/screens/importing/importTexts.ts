@@ -1,4 +1,5 @@
 import {formatDate} from '../../domain/dates';
+import type {IsoDate} from '../../domain/records';
 import type {FileAccount} from '../../importing/fileModel';
 import {maskAccountName} from '../../importing/fileNotices';
 import {i18n} from '../../locales/i18n';
@@ -8,6 +9,11 @@ export function joinDetails(
   details: readonly (string | false | null)[],
 ): string {
   return details.filter(Boolean).join(' · ');
+}
+
+/** Formats `date` with no-break spaces, so that a line of details wraps between its parts. */
+export function formatUnbrokenDate(date: IsoDate): string {
+  return formatDate(date).replace(/ /g, '\u00a0');
 }
 
 /** The options for a plural message that shows its count with thousands separators. */
@@ -28,7 +34,7 @@ export function describeFileRows({rows}: FileAccount): string {
   const period = [...new Set([dates[0], dates[dates.length - 1]])];
   return joinDetails([
     i18n.t('importing.transactionCount', getCountOptions(rows.length)),
-    period.flatMap(date => (date ? formatDate(date) : [])).join(' – '),
+    period.flatMap(date => (date ? formatUnbrokenDate(date) : [])).join(' – '),
   ]);
 }
 

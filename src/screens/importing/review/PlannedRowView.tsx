@@ -2,10 +2,10 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDialogs} from '../../../components/dialogs/useDialogs';
 import {Touchable} from '../../../components/Touchable';
-import {formatDate} from '../../../domain/dates';
+
 import type {PlannedRow, RegisterEntry} from '../../../importing/planImport';
 import {getAlertValues} from '../CheckAlerts';
-import {joinDetails} from '../importTexts';
+import {formatUnbrokenDate, joinDetails} from '../importTexts';
 import {describeRow, getRowTitle, RowLayout, RowNote} from './RowLayout';
 
 interface Props {
@@ -75,7 +75,7 @@ function PairedRow({
   const entryText = joinDetails([
     getRowTitle(entry),
     entry.checkNo !== null && `#${entry.checkNo}`,
-    formatDate(entry.date),
+    formatUnbrokenDate(entry.date),
   ]);
   const pairedIcon = outcome === 'matched' ? 'link' : 'done-all';
 

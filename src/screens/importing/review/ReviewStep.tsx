@@ -25,7 +25,7 @@ import {CheckAlerts} from '../CheckAlerts';
 import {getCountOptions} from '../importTexts';
 import type {ImportFlow, ReviewState} from '../useImportFlow';
 import {FileNotices} from './FileNotices';
-import {GroupChips} from './GroupChips';
+import {GroupTiles} from './GroupTiles';
 import {SkippedRowView, UnreadRowView} from './LeftOutRows';
 import {PlannedRowView} from './PlannedRowView';
 import {ReviewSummary} from './ReviewSummary';
@@ -162,7 +162,7 @@ export function ReviewStep({
             header={
               <>
                 {!isTablet && overview}
-                <GroupChips
+                <GroupTiles
                   groups={groups}
                   selectedGroup={selectedGroup}
                   onSelect={selectGroup}
