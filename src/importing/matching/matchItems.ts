@@ -4,7 +4,7 @@ import type {FileRow} from '../fileModel';
 import {hashText, parseLinks, type BankLink} from './bankLinks';
 import type {Dated} from './pairByDay';
 
-/** The fields of a transaction that matching reads. */
+/** The fields of a transaction that matching reads or changes. */
 export type RegisterEntry = Pick<
   Transaction,
   | 'id'
@@ -14,6 +14,8 @@ export type RegisterEntry = Pick<
   | 'amount'
   | 'checkNo'
   | 'state'
+  | 'printQueued'
+  | 'updatedAt'
   | 'bankTransactionId'
 >;
 

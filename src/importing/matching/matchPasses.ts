@@ -1,4 +1,3 @@
-import {normalizeSearchText} from '../../domain/text';
 import type {BankLink} from './bankLinks';
 import {getDay, type EntryItem, type RowItem} from './matchItems';
 
@@ -71,7 +70,7 @@ export function listLinkPasses({firstDay, lastDay}: Period): MatchPass[] {
 }
 
 function listPayeeWords(payee: string): string[] {
-  return normalizeSearchText(payee).match(/[a-z]{3,}/g) ?? [];
+  return payee.toLowerCase().match(/[a-z]{3,}/g) ?? [];
 }
 
 /** The passes over the entries that this source has not linked. Two different check numbers share no key. */

@@ -1,22 +1,18 @@
-import {
-  findRecords,
-  listLiveRecords,
-  saveRecords,
-} from '../../database/recordQueries';
-import {AppError} from '../../domain/AppError';
-import {indexById, splitIntoChunks} from '../../domain/collections';
+import {saveMatchUpdates} from '../../database/importQueries';
+import {listLiveRecords, saveRecords} from '../../database/recordQueries';
+import {splitIntoChunks} from '../../domain/collections';
 import {listImportChanges, type Overrides} from '../../importing/importChanges';
-import type {ImportPlan, PlannedRow} from '../../importing/planImport';
+import type {PlannedRow} from '../../importing/planImport';
 import {
   yieldToEventLoop,
   type ProgressListener,
 } from '../../importing/progress';
 import type {SqlDriver} from '../../platform/adapters';
-import {getNow, type ServiceContext} from '../context';
+import {createId, getNow, type ServiceContext} from '../context';
 import {createCategoryResolver} from './importedCategories';
 import {
   buildImportedTransaction,
-  buildMatchedTransaction,
+  buildMatchUpdate,
 } from './importedTransactions';
 import {
   saveLastImport,
@@ -24,28 +20,11 @@ import {
   type StateBeforeMatch,
   type UndoLog,
 } from './lastImport';
-import {planRequest, type ImportReview} from './reviewImport';
+import {confirmPlan, type ImportReview} from './reviewImport';
 
 const CHUNK_ROW_COUNT = 500;
 
 type ChunkListener = (rowCount: number) => Promise<void>;
-
-function assertPlanUnchanged(reviewed: ImportPlan, current: ImportPlan): void {
-  const changedRow = current.rows.find((planned, index) => {
-    const reviewedRow = reviewed.rows[index];
-    return (
-      planned.outcome !== reviewedRow?.outcome ||
-      planned.entry?.id !== reviewedRow.entry?.id ||
-      planned.alert?.type !== reviewedRow.alert?.type
-    );
-  });
-  if (changedRow) {
-    throw new AppError(
-      'importing.errors.reviewOutdated',
-      `The match of the row at position ${changedRow.row.position} changed after the review`,
-    );
-  }
-}
 
 async function addRows(
   sql: SqlDriver,
@@ -61,18 +40,21 @@ async function addRows(
   const updatedAt = now.toISOString();
   // The creation times end at `now`, so that the user's next entry follows the imported ones.
   const firstCreationTime = now.getTime() - rows.length + 1;
-  const addedIds: string[] = [];
+  // In ascending order, the ids of one statement fall on a few pages of each index rather than on all of them.
+  const addedIds = rows.map(() => createId()).sort();
+  let rowIndex = 0;
   for (const chunk of splitIntoChunks(rows, CHUNK_ROW_COUNT)) {
-    const transactions = chunk.map((planned, index) => {
-      const createdAt = new Date(firstCreationTime + addedIds.length + index);
+    const transactions = chunk.map(planned => {
+      const id = addedIds[rowIndex] as string;
+      const createdAt = new Date(firstCreationTime + rowIndex).toISOString();
+      rowIndex += 1;
       return buildImportedTransaction(
         planned,
-        {accountId, updatedAt, createdAt: createdAt.toISOString()},
+        {id, accountId, updatedAt, createdAt},
         categories,
       );
     });
     await saveRecords(sql, 'transaction', transactions);
-    addedIds.push(...transactions.map(({id}) => id));
     await onChunk(chunk.length);
   }
   await saveRecords(sql, 'category', categories.newCategories);
@@ -87,41 +69,36 @@ async function updateMatchedEntries(
 ): Promise<StateBeforeMatch[]> {
   const previousStates: StateBeforeMatch[] = [];
   for (const chunk of splitIntoChunks(rows, CHUNK_ROW_COUNT)) {
-    const entryIds = chunk.flatMap(({entry}) => entry?.id ?? []);
-    const entries = indexById(await findRecords(sql, 'transaction', entryIds));
-    const transactions = chunk.map(planned => {
-      const entry = entries.get(planned.entry?.id ?? '');
-      if (!entry) {
+    const updates = chunk.map(planned => {
+      if (!planned.entry) {
         throw new Error(`Matched row ${planned.row.position} has no entry`);
       }
-      const {id, state, printQueued, bankTransactionId} = entry;
+      const {id, state, printQueued, bankTransactionId} = planned.entry;
       previousStates.push({id, state, printQueued, bankTransactionId});
-      return buildMatchedTransaction(entry, planned, now);
+      return buildMatchUpdate(planned.entry, planned, now);
     });
-    await saveRecords(sql, 'transaction', transactions);
+    await saveMatchUpdates(sql, updates);
     await onChunk(chunk.length);
   }
   return previousStates;
 }
 
 /**
- * Writes a reviewed import in one SQL transaction. It matches the rows again first, and throws
- * `reviewOutdated` if sync or an edit has changed any outcome, so only what the user saw is written.
+ * Writes a reviewed import in one SQL transaction. It throws `reviewOutdated` if the register
+ * has changed in a way that alters an outcome, so only what the user saw is written.
  */
 export function applyImport(
   context: ServiceContext,
-  {request, plan}: ImportReview,
+  review: ImportReview,
   overrides: Overrides = new Set(),
   onProgress?: ProgressListener,
 ): Promise<ImportSummary> {
   return context.database.write(async sql => {
-    const currentPlan = await planRequest(sql, request);
-    assertPlanUnchanged(plan, currentPlan);
     const {rowsToAdd, rowsToMatch, netAmount, alerts} = listImportChanges(
-      currentPlan,
+      await confirmPlan(sql, review),
       overrides,
     );
-    const {accountId, fileName} = request;
+    const {accountId, fileName} = review.request;
     const now = getNow(context);
     const totalCount = rowsToAdd.length + rowsToMatch.length;
     let savedCount = 0;

@@ -1,13 +1,14 @@
+import type {MatchUpdate} from '../../database/importQueries';
 import {MAX_MEMO_LENGTH} from '../../domain/limits';
-import type {
-  Timestamp,
-  Transaction,
-  TransactionKind,
-} from '../../domain/records';
-import {reviseRecord} from '../../domain/revisions';
+import type {Transaction, TransactionKind} from '../../domain/records';
+import {getNextUpdatedAt} from '../../domain/revisions';
 import {fitText} from '../../importing/fileRows';
 import {addLink, formatLink} from '../../importing/matching/bankLinks';
-import {hasCleared, type PlannedRow} from '../../importing/planImport';
+import {
+  hasCleared,
+  type PlannedRow,
+  type RegisterEntry,
+} from '../../importing/planImport';
 import {createId} from '../context';
 import type {CategoryResolver} from './importedCategories';
 
@@ -28,13 +29,13 @@ function getMemo({row, link}: PlannedRow): string {
 /** The result satisfies `transactionSchema` because the readers have already fitted the row to it. */
 export function buildImportedTransaction(
   planned: PlannedRow,
-  base: {accountId: string; updatedAt: Timestamp; createdAt: Timestamp},
+  base: Pick<Transaction, 'id' | 'accountId' | 'updatedAt' | 'createdAt'>,
   categories: CategoryResolver,
 ): Transaction {
   const {row, link} = planned;
   const categoryKind = row.amount > 0 ? 'income' : 'expense';
   return {
-    id: createId(),
+    id: base.id,
     updatedAt: base.updatedAt,
     deleted: false,
     accountId: base.accountId,
@@ -60,17 +61,17 @@ export function buildImportedTransaction(
 }
 
 /** The entry keeps what the user wrote, its amount included. */
-export function buildMatchedTransaction(
-  transaction: Transaction,
+export function buildMatchUpdate(
+  entry: RegisterEntry,
   {row, link}: PlannedRow,
   now: Date,
-): Transaction {
-  const bankTransactionId = addLink(transaction.bankTransactionId, link);
-  return reviseRecord(
-    transaction,
-    hasCleared(row)
-      ? {bankTransactionId, state: 'cleared', printQueued: false}
-      : {bankTransactionId},
-    now,
-  );
+): MatchUpdate {
+  const isCleared = hasCleared(row);
+  return {
+    id: entry.id,
+    updatedAt: getNextUpdatedAt(entry.updatedAt, now),
+    state: isCleared ? 'cleared' : entry.state,
+    printQueued: entry.printQueued && !isCleared,
+    bankTransactionId: addLink(entry.bankTransactionId, link),
+  };
 }

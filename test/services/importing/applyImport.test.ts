@@ -161,6 +161,19 @@ test('keeps an edit that was made to a matched entry after the review', async ()
   ]);
 });
 
+test('saves a match as a newer version that waits to sync', async () => {
+  const entry = await saveTransaction(context, buildWithdrawal({accountId}));
+  await ledger.adapters.sqlDriver.execute('UPDATE transactions SET dirty = 0');
+
+  await importText(ledger, buildCsv('1/10/27,Market,-25'));
+
+  const [row] = await ledger.adapters.sqlDriver.execute(
+    'SELECT dirty, updatedAt FROM transactions',
+  );
+  expect(row.dirty).toBe(1);
+  expect(row.updatedAt > entry.updatedAt).toBe(true);
+});
+
 test('writes a review only once when it is applied twice', async () => {
   const review = await reviewText(ledger, buildCsv('1/10/27,Market,-25'));
 
