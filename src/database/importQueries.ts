@@ -47,7 +47,15 @@ export async function saveMatchUpdates(
      UPDATE transactions SET dirty = 1, updatedAt = updates.updatedAt, state = updates.state,
        printQueued = updates.printQueued, bankTransactionId = updates.bankTransactionId
      FROM updates WHERE transactions.id = updates.id`,
-    updates.flatMap(({id, updatedAt, state, printQueued, bankTransactionId}) => [id, updatedAt, state, Number(printQueued), bankTransactionId]),
+    updates.flatMap(
+      ({id, updatedAt, state, printQueued, bankTransactionId}) => [
+        id,
+        updatedAt,
+        state,
+        Number(printQueued),
+        bankTransactionId,
+      ],
+    ),
   );
 }
 
