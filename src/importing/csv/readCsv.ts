@@ -100,7 +100,7 @@ export async function readCsv(
   text: string,
   options: ReadOptions,
 ): Promise<RawFile> {
-  assertRowCount(text, /\d.*\n/g);
+  assertRowCount(text, /\d.*/g);
   const table = readCsvTable(text);
   if (table.names.length < 2) {
     throw new AppError(
