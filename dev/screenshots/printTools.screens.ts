@@ -32,7 +32,6 @@ defineScreens('print tab', SAMPLE, async (page, captureScreen) => {
   await clickButton(page, 'Close');
   await clickButton(page, 'Print 2 checks');
   await clickButton(page, 'Print');
-  await page.getByText('Supplies').scrollIntoViewIfNeeded();
   await page.getByText('Recently printed').waitFor();
   await captureScreen('print-tab-recent');
   await clickButton(page, /^Checks \d+/);

@@ -23,7 +23,7 @@ import {
 const MAX_ITEM_COUNT = 20;
 
 const text = fc.stringMatching(
-  /^[WÑÉagjpy,1]{1,12}( [WÑÉagjpy,1]{1,12}){0,7}$/,
+  /^[WÅÉagjpy,1]{1,12}( [WÅÉagjpy,1]{1,12}){0,7}$/,
 );
 const address = fc.array(text, {maxLength: 5});
 const dimension = fc.integer({min: 1, max: 4096});

@@ -20,6 +20,7 @@ export const alignment = {
     },
   },
   title: 'Printer alignment',
+  shortTitle: 'Alignment',
   paper: 'Paper',
   corrected: 'Corrected',
   print: {

@@ -31,6 +31,6 @@ export const printToolsScreens: ScreenDefinitions<PrintToolsRoutes> = {
   BulkPreview: {component: BulkPreviewScreen, titleKey: 'printing.title'},
   PrinterAlignment: {
     component: PrinterAlignmentScreen,
-    titleKey: 'alignment.title',
+    titleKey: 'alignment.shortTitle',
   },
 };
