@@ -30,7 +30,7 @@ export function Section({title, footer, children}: Props) {
       <View style={styles.card}>
         {Children.map(rows, (row, index) => (
           <>
-            {index > 0 && <Divider style={styles.divider} />}
+            {index > 0 && <Divider width={1} style={styles.divider} />}
             {row}
           </>
         ))}

@@ -37,6 +37,10 @@ export function showToast(
   AccessibilityInfo.announceForAccessibility(message);
 }
 
+export function hideToast(): void {
+  hideMessage();
+}
+
 function Toast({
   message: {message, tone = 'info', action},
 }: {
@@ -57,7 +61,7 @@ function Toast({
       {action && (
         <Touchable
           onPress={() => {
-            hideMessage();
+            hideToast();
             action.onPress();
           }}
           style={styles.action}>

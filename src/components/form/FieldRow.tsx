@@ -1,9 +1,11 @@
 import type {ReactNode, Ref} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {sizes, spacing} from '../../theme/tokens';
+import {fontSize, sizes, spacing} from '../../theme/tokens';
 import {AppText} from '../AppText';
 import {Icon, type IconName} from '../Icon';
 import {FieldError} from './FieldError';
+
+const RESTING_LABEL_SCALE = fontSize.body / fontSize.caption;
 
 export interface FieldRowProps {
   label: string;
@@ -16,6 +18,8 @@ export interface FieldRowProps {
 interface Props extends FieldRowProps {
   error?: string;
   isFocused?: boolean;
+  /** Shows the label in the position and size of the value, while the field is empty. */
+  isLabelResting?: boolean;
   children: ReactNode;
   ref?: Ref<View>;
 }
@@ -28,6 +32,7 @@ export function FieldRow({
   trailing,
   error,
   isFocused = false,
+  isLabelResting = false,
   children,
   ref,
 }: Props) {
@@ -41,7 +46,11 @@ export function FieldRow({
         </View>
       )}
       <View style={styles.texts}>
-        <AppText variant="caption" weight="medium" color={color}>
+        <AppText
+          variant="caption"
+          weight={isLabelResting ? 'regular' : 'medium'}
+          color={color}
+          style={isLabelResting && styles.restingLabel}>
           {label}
         </AppText>
         {children}
@@ -67,4 +76,11 @@ const styles = StyleSheet.create({
   },
   accessory: {minHeight: sizes.button, justifyContent: 'center'},
   texts: {flex: 1, paddingTop: 2},
+  // A transform leaves the layout alone, so that nothing shifts when the field gets the focus.
+  restingLabel: {
+    maxWidth: `${100 / RESTING_LABEL_SCALE}%`,
+    transformOrigin: 'left top',
+    transform: [{translateY: spacing.md}, {scale: RESTING_LABEL_SCALE}],
+    pointerEvents: 'none',
+  },
 });

@@ -50,7 +50,10 @@ export function TextField({
         hint={hint}
         trailing={trailing}
         error={field.error}
-        isFocused={isFocused}>
+        isFocused={isFocused}
+        isLabelResting={
+          !isFocused && field.value === '' && !inputProps.placeholder
+        }>
         <MaskInput
           ref={inputRef}
           aria-label={label}

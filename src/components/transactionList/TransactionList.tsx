@@ -66,6 +66,8 @@ export function TransactionList({
     [pages, hasDateHeadings],
   );
 
+  // The balances of different accounts would not follow from one row to the next.
+  const hasRunningBalance = filter.accountId !== undefined;
   const renderItem = useCallback(
     ({item}: ListRenderItemInfo<ListItem>) => {
       if (item.type === 'date') {
@@ -78,13 +80,14 @@ export function TransactionList({
         <TransactionRow
           row={item.row}
           category={category}
+          hasRunningBalance={hasRunningBalance}
           actions={actions}
           isFirst={item.isFirst}
           isLast={item.isLast}
         />
       );
     },
-    [categories, actions],
+    [categories, hasRunningBalance, actions],
   );
 
   const pendingState = query.error ? (

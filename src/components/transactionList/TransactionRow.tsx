@@ -15,6 +15,7 @@ import type {TransactionActions} from './useTransactionActions';
 interface Props {
   row: RegisterRow;
   category: Category | undefined;
+  hasRunningBalance: boolean;
   actions: TransactionActions;
   /** The rows of one date form one card. */
   isFirst: boolean;
@@ -62,6 +63,7 @@ function ClearedToggle({
 export const TransactionRow = memo(function TransactionRowContent({
   row,
   category,
+  hasRunningBalance,
   actions,
   isFirst,
   isLast,
@@ -89,7 +91,11 @@ export const TransactionRow = memo(function TransactionRowContent({
           <Touchable
             onPress={() => actions.openTransaction(transaction)}
             style={styles.summary}>
-            <TransactionSummary row={row} category={category} />
+            <TransactionSummary
+              row={row}
+              category={category}
+              hasRunningBalance={hasRunningBalance}
+            />
           </Touchable>
           <ClearedToggle
             transaction={transaction}

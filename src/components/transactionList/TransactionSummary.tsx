@@ -16,12 +16,14 @@ interface Props {
   row: RegisterRow;
   /** The category of the first split. */
   category: Category | undefined;
+  hasRunningBalance: boolean;
 }
 
 /** The icon, payee, details, amount and running balance of a register row. */
 export function TransactionSummary({
   row: {transaction, runningBalance, hasDuplicateCheckNo},
   category,
+  hasRunningBalance,
 }: Props) {
   const {t} = useTranslation();
   const {fontScale} = useWindowDimensions();
@@ -88,11 +90,13 @@ export function TransactionSummary({
               weight="medium"
             />
           )}
-          <AmountText
-            amount={runningBalance}
-            variant="label"
-            color={runningBalance < 0 ? 'moneyOut' : 'secondaryText'}
-          />
+          {hasRunningBalance && (
+            <AmountText
+              amount={runningBalance}
+              variant="label"
+              color={runningBalance < 0 ? 'moneyOut' : 'secondaryText'}
+            />
+          )}
         </View>
       </View>
     </>

@@ -42,7 +42,7 @@ export function AccountCard({
           <Icon name="chevron-right" size="md" color="secondaryText" />
         </View>
         <AmountText amount={balance} variant="display" />
-        <Divider />
+        <Divider width={1} />
         <FigureRow>
           <Figure label={t('accounts.cleared')}>
             <AmountText amount={clearedBalance} weight="medium" />

@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
-import {hideMessage} from 'react-native-flash-message';
 import {AppButton} from '../../components/AppButton';
 import {Columns} from '../../components/Columns';
 import {FormScreen} from '../../components/form/FormScreen';
 import {useAppForm} from '../../components/form/useAppForm';
 import {QueryView} from '../../components/QueryView';
 import {Screen} from '../../components/Screen';
+import {hideToast} from '../../components/Toast';
 import {useIsOnline} from '../../components/useIsOnline';
 import {formatCurrency} from '../../domain/money';
 import {priceItems, type DeliveryDetails} from '../../domain/supplies/orders';
@@ -51,7 +51,7 @@ function CheckoutForm({
     values: DeliveryDetails,
   ) {
     // The error toast of a previous attempt must not cover this attempt's confirmation.
-    hideMessage();
+    hideToast();
     const {isEarlierAttempt} = await submitOrder(context, values);
     form.leaveForm(() => {
       navigation.popTo('Store');
