@@ -15,22 +15,19 @@ import {
   type BaseRecord,
   type RecordType,
 } from '../../domain/records';
-import type {PushResponse} from '../../domain/sync/protocol';
+import type {PushResponse, PushResult} from '../../domain/sync/protocol';
+import {
+  MAX_PUSH_BODY_BYTES,
+  MAX_PUSH_RECORD_COUNT,
+} from '../../domain/sync/protocolLimits';
 import type {SqlDriver} from '../../platform/adapters';
 import type {ServiceContext} from '../context';
 import {TRANSFER_TIMEOUT_MS} from '../server/serverClient';
 import {sendPairedRequest} from './pairedRequests';
 import {setSyncProgress} from './syncProgress';
 
-// A batch of the largest valid records of the type stays within MAX_PUSH_BODY_BYTES.
-export const PUSH_BATCH_SIZES: Record<RecordType, number> = {
-  imageAsset: 1,
-  category: 500,
-  account: 500,
-  transaction: 500,
-  favorite: 500,
-  depositSlip: 40,
-};
+// One UTF-16 code unit takes at most three bytes in UTF-8.
+const MAX_BODY_LENGTH = MAX_PUSH_BODY_BYTES / 3;
 
 function createResponseSchema(recordCount: number) {
   return Joi.object<PushResponse>({
@@ -65,27 +62,35 @@ async function saveResults(
   }
 }
 
+/** Sends `records` in one request, or in halves while their body is too large. */
 async function pushBatch(
   context: ServiceContext,
   type: RecordType,
-  ids: string[],
-): Promise<PushResponse> {
-  const records = await context.database.write(async sql => {
-    const batch = await findRecords(sql, type, ids);
-    await insertSentVersions(sql, type, batch);
-    return batch;
+  records: BaseRecord[],
+): Promise<PushResult[]> {
+  const body = JSON.stringify({
+    records: records.map(record => ({type, ...record})),
   });
+  if (body.length > MAX_BODY_LENGTH && records.length > 1) {
+    const middleIndex = Math.ceil(records.length / 2);
+    return [
+      ...(await pushBatch(context, type, records.slice(0, middleIndex))),
+      ...(await pushBatch(context, type, records.slice(middleIndex))),
+    ];
+  }
+
+  await context.database.write(sql => insertSentVersions(sql, type, records));
   const response = await sendPairedRequest(context, {
     method: 'POST',
     path: '/sync/push',
-    body: {records: records.map(record => ({type, ...record}))},
+    body,
     responseSchema: createResponseSchema(records.length),
     timeoutMs: TRANSFER_TIMEOUT_MS,
   });
   await context.database.write(sql =>
     saveResults(sql, type, records, response),
   );
-  return response;
+  return response.results;
 }
 
 /** Sends the unsent records. A superseded one stays dirty, so that the next pull treats it as a conflict. */
@@ -97,9 +102,13 @@ export async function pushRecords(
   let hasSupersededRecords = false;
   for (const type of RECORD_TYPES) {
     const ids = await context.database.read(sql => selectUnsentIds(sql, type));
-    for (const batchIds of splitIntoChunks(ids, PUSH_BATCH_SIZES[type])) {
+    const batchSize = type === 'imageAsset' ? 1 : MAX_PUSH_RECORD_COUNT;
+    for (const batchIds of splitIntoChunks(ids, batchSize)) {
       setSyncProgress(context, {phase: 'push', recordCount, totalCount});
-      const {results} = await pushBatch(context, type, batchIds);
+      const records = await context.database.read(sql =>
+        findRecords(sql, type, batchIds),
+      );
+      const results = await pushBatch(context, type, records);
       recordCount += batchIds.length;
       hasSupersededRecords ||= results.some(
         result => result.status === 'superseded',
