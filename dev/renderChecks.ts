@@ -2,6 +2,7 @@ import {readFile, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import {parseArgs} from 'node:util';
 import {saveRecords} from '../src/database/recordQueries';
+import {isPersonalStandard} from '../src/domain/accountRules';
 import {AppError} from '../src/domain/AppError';
 import {parseBackupFile} from '../src/domain/backup/parseBackupFile';
 import {decodeText} from '../src/domain/decodeText';
@@ -52,6 +53,11 @@ async function renderChecks(): Promise<void> {
   const account = records.account.find(candidate => !candidate.deleted);
   if (!account) {
     throw new Error('The backup file has no account.');
+  }
+  if (isPersonalStandard(account) && account.micrOrder === null) {
+    // The app asks the user at this point; a script cannot.
+    console.error('The account has no micrOrder; using serialFirst.');
+    account.micrOrder = 'serialFirst';
   }
   const checks = records.transaction.filter(
     ({accountId, kind, state, deleted}) =>

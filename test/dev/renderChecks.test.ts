@@ -19,14 +19,16 @@ beforeEach(() => {
 });
 afterEach(() => rmSync(directory, {recursive: true}));
 
-function renderBackup(checks, options = []) {
+function renderBackup(checks, options = [], accountOverrides = {}) {
   const backupPath = path.join(directory, 'backup.json');
   const pdfPath = path.join(directory, 'checks.pdf');
   const backup = {
     schemaVersion: 1,
     edition: 'Test',
     createdAt: TIMESTAMP,
-    accounts: [{...buildAccount(), id: 'account', updatedAt: TIMESTAMP}],
+    accounts: [
+      {...buildAccount(accountOverrides), id: 'account', updatedAt: TIMESTAMP},
+    ],
     transactions: checks.map((check, index) => ({
       ...buildCheck({accountId: 'account'}),
       id: `check-${index}`,
@@ -59,6 +61,14 @@ test('renders the recorded checks in number order from the start slot', () => {
     [{text: '⑈012⑈ ⑆123456780⑆ 9876543210⑈', y: 234}],
   ]);
   expect(pages.flatMap(listTexts)).not.toContain('VOID');
+});
+
+test('a personal account with no MICR order gets the check number first', () => {
+  const {pages} = renderBackup([{checkNo: 11}], [], {size: 'personal'});
+
+  expect(listMicrLines(pages[0])).toMatchObject([
+    {text: '⑈011⑈ ⑆123456780⑆ 9876543210⑈'},
+  ]);
 });
 
 test('--locked marks the checks VOID', () => {

@@ -6,3 +6,8 @@ jest.mock(
 );
 
 configure({asyncUtilTimeout: 20_000});
+
+// The whole app runs here, with real timers and I/O, so updates outside act() are expected; tests wait for their results.
+beforeAll(() => {
+  global.IS_REACT_ACT_ENVIRONMENT = false;
+});
