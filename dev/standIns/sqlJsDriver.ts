@@ -12,11 +12,11 @@ export function createSqlJsDriver(database: Database): SqlDriver {
         const rows: Row[] = [];
         while (statement.step()) {
           const values = statement.get();
-          rows.push(
-            Object.fromEntries(
-              columns.map((column, index) => [column, values[index]]),
-            ) as Row,
-          );
+          const row: Record<string, unknown> = {};
+          columns.forEach((column, index) => {
+            row[column] = values[index];
+          });
+          rows.push(row as Row);
         }
         return rows;
       } finally {

@@ -47,4 +47,7 @@ export function AmountText({
   );
 }
 
-const styles = StyleSheet.create({digits: {fontVariant: ['tabular-nums']}});
+const styles = StyleSheet.create({
+  // With a fixed line height, iOS can shrink `adjustsFontSizeToFit` text to 4 pt over a rounding error.
+  digits: {fontVariant: ['tabular-nums'], lineHeight: undefined},
+});

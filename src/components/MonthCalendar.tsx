@@ -18,7 +18,6 @@ export function MonthCalendar(props: CalendarProps) {
       key={mode}
       renderArrow={renderArrow}
       accessibilityLabel={t('common.calendar')}
-      enableSwipeMonths
       theme={{
         calendarBackground: colors.card,
         monthTextColor: colors.text,

@@ -1,6 +1,6 @@
 import {ThemeProvider} from '@rneui/themed';
-import type {ReactNode} from 'react';
-import {useColorScheme} from 'react-native';
+import {useEffect, type ReactNode} from 'react';
+import {Appearance, useColorScheme} from 'react-native';
 import type {ThemePreference} from '../services/themePreference';
 import {useThemePreferenceQuery} from '../store/settingsApi';
 import {THEMES} from '../theme/theme';
@@ -26,6 +26,14 @@ export function AppThemeProvider({
 /** Applies the theme that the user chose in Settings. */
 export function StoredThemeProvider({children}: {children: ReactNode}) {
   const {data: preference = 'system', isLoading} = useThemePreferenceQuery();
+  // The keyboard and the system's pickers follow the color scheme. Not every platform can override it.
+  useEffect(
+    () =>
+      Appearance.setColorScheme?.(
+        preference === 'system' ? 'unspecified' : preference,
+      ),
+    [preference],
+  );
   if (isLoading) {
     return (
       <Screen>

@@ -5,7 +5,6 @@ import {TABLE_NAMES} from './recordRows';
 
 type CategorizedType = 'transaction' | 'favorite';
 
-// `postings` cannot answer this, because it omits void transactions.
 const USES_CATEGORY = `WHERE deleted = 0
   AND EXISTS (SELECT 1 FROM json_each(splits) WHERE value ->> 'categoryId' = ?)`;
 

@@ -69,3 +69,15 @@ export async function selectUsedCategoryIds(
   );
   return new Set(rows.map(row => row.categoryId));
 }
+
+/** Includes deleted transactions. `prefix` has no GLOB metacharacter. */
+export async function selectStoredTransactionIds(
+  sql: SqlDriver,
+  prefix: string,
+): Promise<Set<string>> {
+  const rows = await sql.execute<{id: string}>(
+    'SELECT id FROM transactions WHERE id GLOB ?',
+    [`${prefix}*`],
+  );
+  return new Set(rows.map(row => row.id));
+}

@@ -29,8 +29,8 @@ export interface RegisterRow {
 
 type Condition = [sql: string, ...parameters: SqlValue[]];
 
-const POSTING_EXISTS =
-  'EXISTS (SELECT 1 FROM postings WHERE transactionId = transactions.id AND';
+const HAS_UNCATEGORIZED_PART = `(splits = '[]' OR EXISTS (
+  SELECT 1 FROM json_each(splits) WHERE value ->> 'categoryId' NOT IN (SELECT id FROM categories WHERE deleted = 0)))`;
 
 function buildConditions(
   filter: RegisterFilter,
@@ -50,11 +50,13 @@ function buildConditions(
     ]);
   }
   if (filter.categoryId === UNCATEGORIZED_ID) {
-    conditions.push([
-      `${POSTING_EXISTS} categoryId NOT IN (SELECT id FROM categories WHERE deleted = 0))`,
-    ]);
+    conditions.push([`signedAmount != 0 AND ${HAS_UNCATEGORIZED_PART}`]);
   } else if (filter.categoryId !== undefined) {
-    conditions.push([`${POSTING_EXISTS} categoryId = ?)`, filter.categoryId]);
+    // `splits` is written by JSON.stringify and holds no free text, so a substring test is exact.
+    conditions.push([
+      'signedAmount != 0 AND instr(splits, ?)',
+      `"categoryId":${JSON.stringify(filter.categoryId)}`,
+    ]);
   }
   if (filter.direction) {
     conditions.push([
@@ -81,15 +83,31 @@ function buildConditions(
   return conditions;
 }
 
-// The opening balance, plus the earlier months, plus this month up to and including the row.
-const RUNNING_BALANCE = `
-  (SELECT openingBalance FROM accounts WHERE accounts.id = transactions.accountId)
-  + (SELECT coalesce(sum(net), 0) FROM monthlyTotals
-     WHERE monthlyTotals.accountId = transactions.accountId AND month < substr(transactions.date, 1, 7))
-  + (SELECT sum(earlier.signedAmount) FROM transactions AS earlier
-     WHERE earlier.accountId = transactions.accountId AND earlier.deleted = 0
-       AND earlier.date BETWEEN substr(transactions.date, 1, 7) AND transactions.date
-       AND (earlier.date, earlier.createdAt, earlier.id) <= (transactions.date, transactions.createdAt, transactions.id))`;
+/**
+ * Defines `balances` for the rows of `page`. A running balance is the opening balance, plus the earlier months,
+ * plus its month so far. Each row sums only the gap since the page's previous row, so a month is read once.
+ */
+const BALANCES = `
+  bounds AS (
+    SELECT *, lag(date, 1, month) OVER inMonth AS fromDate,
+      lag(createdAt, 1, '') OVER inMonth AS fromCreatedAt, lag(id, 1, '') OVER inMonth AS fromId
+    FROM page WINDOW inMonth AS (PARTITION BY accountId, month ORDER BY date, createdAt, id)
+  ),
+  gaps AS (
+    SELECT *, (
+      SELECT sum(signedAmount) FROM transactions
+      WHERE accountId = bounds.accountId AND deleted = 0
+        AND (date, createdAt, id) > (fromDate, fromCreatedAt, fromId)
+        AND (date, createdAt, id) <= (bounds.date, bounds.createdAt, bounds.id)
+    ) AS gapNet FROM bounds
+  ),
+  balances AS (
+    SELECT pageRowid,
+      (SELECT openingBalance FROM accounts WHERE id = gaps.accountId)
+      + (SELECT coalesce(sum(net), 0) FROM monthlyTotals WHERE accountId = gaps.accountId AND month < gaps.month)
+      + sum(gapNet) OVER (PARTITION BY accountId, month ORDER BY date, createdAt, id) AS runningBalance
+    FROM gaps
+  )`;
 
 const HAS_DUPLICATE_CHECK_NO = `
   transactions.state != 'void' AND EXISTS (
@@ -107,15 +125,15 @@ export async function selectRegisterRows(
   limit: number,
 ): Promise<RegisterRow[]> {
   const conditions = buildConditions(filter, cursor);
-  // The inner query selects the page first, so that running balances are computed for its rows only.
   const rows = await sql.execute<
     SqlRow & {runningBalance: Cents; hasDuplicateCheckNo: number}
   >(
-    `SELECT ${listRecordColumns('transaction')},
-       ${RUNNING_BALANCE} AS runningBalance, ${HAS_DUPLICATE_CHECK_NO} AS hasDuplicateCheckNo
-     FROM transactions WHERE rowid IN (
-       SELECT rowid FROM transactions WHERE ${conditions.map(([text]) => text).join(' AND ')} ${NEWEST_FIRST} LIMIT ?
-     ) ${NEWEST_FIRST}`,
+    `WITH page AS MATERIALIZED (
+       SELECT rowid AS pageRowid, accountId, substr(date, 1, 7) AS month, date, createdAt, id FROM transactions
+       WHERE ${conditions.map(([text]) => text).join(' AND ')} ${NEWEST_FIRST} LIMIT ?
+     ), ${BALANCES}
+     SELECT ${listRecordColumns('transaction')}, runningBalance, ${HAS_DUPLICATE_CHECK_NO} AS hasDuplicateCheckNo
+     FROM balances CROSS JOIN transactions ON transactions.rowid = pageRowid ${NEWEST_FIRST}`,
     [...conditions.flatMap(([, ...parameters]) => parameters), limit],
   );
   return rows.map(row => ({

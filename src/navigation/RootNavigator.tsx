@@ -61,6 +61,8 @@ export function RootNavigator() {
           headerStyle: {backgroundColor: colors.primary},
           headerTintColor: colors.onPrimary,
           headerShadowVisible: false,
+          // iOS would put the white icons on a light glass capsule.
+          headerRightBackgroundVisible: false,
           headerBackButtonDisplayMode: 'minimal',
           // The long-press menu would remove several screens at once, past a form's discard question.
           headerBackButtonMenuEnabled: false,

@@ -29,6 +29,13 @@ export function createId(): string {
   return uuid.v4();
 }
 
+const DERIVED_ID_NAMESPACE = '6f1d3c0e-8b52-4c7a-9d41-2e5a7b90c3f8';
+
+/** Two offline devices that create a record from the same source derive the same id, so sync keeps one record. */
+export function deriveId(sourceId: string): string {
+  return String(uuid.v5(sourceId, DERIVED_ID_NAMESPACE));
+}
+
 /** Returns the common fields of a new record. */
 export function createBaseRecord(now: Date): BaseRecord {
   return {id: createId(), updatedAt: now.toISOString(), deleted: false};

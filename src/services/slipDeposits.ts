@@ -1,4 +1,3 @@
-import uuid from 'react-native-uuid';
 import {findRecords, saveRecords} from '../database/recordQueries';
 import {AppError} from '../domain/AppError';
 import {indexById} from '../domain/collections';
@@ -8,17 +7,11 @@ import {transactionSchema} from '../domain/schemas/transactionSchema';
 import {parseWithSchema} from '../domain/validation';
 import {i18n} from '../locales/i18n';
 import type {SqlDriver} from '../platform/adapters';
+import {deriveId} from './context';
 import {writeTransaction} from './transactions';
 
-const DEPOSIT_ID_NAMESPACE = '6f1d3c0e-8b52-4c7a-9d41-2e5a7b90c3f8';
-
-/** Two offline devices that record the same slip derive the same id, so sync merges their deposits into one. */
-function deriveDepositId(sourceId: string): string {
-  return String(uuid.v5(sourceId, DEPOSIT_ID_NAMESPACE));
-}
-
 function getDepositId(slip: DepositSlip): string {
-  return slip.transactionId ?? deriveDepositId(slip.id);
+  return slip.transactionId ?? deriveId(slip.id);
 }
 
 function countsInBalance(deposit?: Transaction): deposit is Transaction {
@@ -47,7 +40,7 @@ export async function writeSlipDeposit(
   const [stored] = await findRecords(sql, 'transaction', [depositId]);
   if (stored?.state === 'void') {
     // A void deposit stays in the register as a record of the mistake.
-    return writeSlipDeposit(sql, slip, now, deriveDepositId(depositId));
+    return writeSlipDeposit(sql, slip, now, deriveId(depositId));
   }
   if (stored && !stored.deleted) {
     return depositId;

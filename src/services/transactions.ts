@@ -49,11 +49,12 @@ function createTransaction(
   };
 }
 
-/** Does the work of `saveTransaction` inside the caller's SQL transaction. */
+/** Does the work of `saveTransaction` inside the caller's SQL transaction. A new transaction gets `unusedId`. */
 export async function writeTransaction(
   sql: SqlDriver,
   input: TransactionInput,
   now: Date,
+  unusedId = createId(),
 ): Promise<Transaction> {
   const fields = parseWithSchema(transactionFieldsSchema, input);
   const account = await getLiveRecord(sql, 'account', fields.accountId);
@@ -89,7 +90,7 @@ export async function writeTransaction(
         },
         now,
       )
-    : createTransaction(changes, now);
+    : {...createTransaction(changes, now), id: unusedId};
   await saveRecords(sql, 'transaction', [transaction]);
 
   if (checkNo !== null && checkNo !== previous?.checkNo) {

@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import {saveRecords} from '../../src/database/recordQueries';
 import {UNCATEGORIZED_ID} from '../../src/domain/categories';
 import {saveAccount} from '../../src/services/accounts';
@@ -135,4 +136,46 @@ test('sums the money in and out of each day of a month', async () => {
     {date: '2024-02-01', income: 700, expense: 2_500},
     {date: '2024-02-29', income: 0, expense: 5_000},
   ]);
+});
+
+test('the total of any range equals the sum of the transactions in it', async () => {
+  const {context, accountId} = await createTestLedger();
+  const dates = [
+    '1900-01-01',
+    '2026-01-31',
+    '2026-02-01',
+    '2026-02-28',
+    '2026-03-15',
+    '2026-05-01',
+    '2026-05-31',
+    '2999-12-31',
+  ];
+  for (const [index, date] of dates.entries()) {
+    await saveTransaction(
+      context,
+      buildDeposit({accountId, date, amount: 2 ** index}),
+    );
+  }
+  const bound = fc.constantFrom(
+    undefined,
+    ...dates,
+    '2026-02-14',
+    '2026-04-30',
+  );
+
+  await fc.assert(
+    fc.asyncProperty(bound, bound, async (startDate, endDate) => {
+      const isInRange = date =>
+        date >= (startDate ?? date) && date <= (endDate ?? date);
+      const expectedIncome = dates.reduce(
+        (sum, date, index) => sum + (isInRange(date) ? 2 ** index : 0),
+        0,
+      );
+
+      expect(
+        (await getReport(context, {accountId, startDate, endDate})).total
+          .income,
+      ).toBe(expectedIncome);
+    }),
+  );
 });

@@ -29,7 +29,9 @@ export function dumpTables(adapters: FakeAdapters): Record<string, unknown[]> {
         dumpQuery(`SELECT * FROM ${TABLE_NAMES[type]} ORDER BY id`),
       ]),
     ),
-    postings: dumpQuery('SELECT * FROM postings ORDER BY 1, 2'),
+    categoryTotals: dumpQuery(
+      'SELECT * FROM categoryTotals WHERE income != 0 OR expense != 0 ORDER BY 1, 2, 3',
+    ),
     monthlyTotals: dumpQuery(
       'SELECT * FROM monthlyTotals WHERE net != 0 OR clearedNet != 0 ORDER BY 1, 2',
     ),

@@ -27,6 +27,7 @@ export function DatePickerContent({
       <MonthCalendar
         initialDate={visibleDate}
         showSixWeeks
+        enableSwipeMonths
         markedDates={{[selectedDate]: {selected: true}}}
         onMonthChange={month => setVisibleDate(month.dateString)}
         onDayPress={day => onPick(day.dateString)}

@@ -34,6 +34,7 @@ export function SelectField<Value>({
     <Touchable
       feedback="highlight"
       aria-label={`${rowProps.label}, ${text}`}
+      accessibilityHint={field.error}
       onPress={changeValue}>
       <FieldRow
         {...rowProps}

@@ -11,6 +11,8 @@ export interface TextFieldProps
   extends FieldRowProps, Omit<TextInputProps, 'value' | 'onChangeText'> {
   name: string;
   mask?: Mask;
+  /** Returns the text to store after an edit. */
+  convertEdit?(previousText: string, text: string): string;
 }
 
 /** Accepts digits only. It has no length limit, because cutting a pasted number short would hide the mistake. */
@@ -24,6 +26,7 @@ export function TextField({
   hint,
   trailing,
   mask,
+  convertEdit,
   onFocus,
   onBlur,
   ...inputProps
@@ -63,7 +66,9 @@ export function TextField({
           {...(!inputProps.multiline && singleLineProps)}
           {...inputProps}
           value={field.value}
-          onChangeText={text => field.setValue(text)}
+          onChangeText={text =>
+            field.setValue(convertEdit?.(field.value, text) ?? text)
+          }
           onFocus={event => {
             setIsFocused(true);
             onFocus?.(event);

@@ -2,6 +2,7 @@ import {usePreventRemove} from '@react-navigation/native';
 import {useFormik, type FormikErrors, type FormikValues} from 'formik';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {AccessibilityInfo} from 'react-native';
 import type {ValidationIssue} from '../../domain/validation';
 import {describeValidationIssue} from '../../locales/describeError';
 import {useAppNavigation} from '../../navigation/routes';
@@ -10,8 +11,10 @@ import {useDialogs} from '../dialogs/useDialogs';
 import {showToast} from '../Toast';
 import {useAction} from '../useAction';
 import {createFieldRegistry} from './fieldRegistry';
+import {useFollowStoredValues} from './useFollowStoredValues';
 
 interface Options<Values> {
+  /** The stored record as form values. When it changes, the fields that the user has not edited follow it. */
   initialValues: Values;
   /** An issue's path is the `name` of the field that shows it. */
   findIssues(values: Values): ValidationIssue[];
@@ -81,9 +84,19 @@ export function useAppForm<Values extends FormikValues>({
       );
       if (unplacedError) {
         showToast(unplacedError[1], 'danger');
+      } else {
+        AccessibilityInfo.announceForAccessibility(
+          Object.values(errors).join('. '),
+        );
       }
       registry.scrollToFirstField(Object.keys(errors));
     },
+  );
+
+  useFollowStoredValues(
+    formik,
+    initialValues,
+    isSubmitting || isLeaving.current,
   );
 
   /** Leaves the screen without the discard question. The form accepts no further submit. */

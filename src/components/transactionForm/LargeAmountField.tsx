@@ -9,6 +9,7 @@ import {formatAmount, parseAmountCents} from '../../domain/money';
 import {useColors} from '../../theme/theme';
 import {fontSize, MAX_DISPLAY_FONT_SCALE, spacing} from '../../theme/tokens';
 import {AppText} from '../AppText';
+import {convertDecimalKey} from '../form/convertDecimalKey';
 import {FieldError} from '../form/FieldError';
 import {useFormField} from '../form/useFormField';
 import type {PaymentValues} from './paymentValues';
@@ -47,7 +48,9 @@ export function LargeAmountField({autoFocus = false}: {autoFocus?: boolean}) {
         ref={inputRef}
         aria-label={t('transactions.amount')}
         value={field.value}
-        onChangeText={field.setValue}
+        onChangeText={text =>
+          field.setValue(convertDecimalKey(field.value, text))
+        }
         onBlur={finishEditing}
         onSubmitEditing={field.focusNextInput}
         autoFocus={autoFocus}

@@ -57,37 +57,63 @@ const DERIVED_TABLES = [
     accountId TEXT NOT NULL, month TEXT NOT NULL, net INTEGER NOT NULL, clearedNet INTEGER NOT NULL,
     PRIMARY KEY (accountId, month)
   ) STRICT, WITHOUT ROWID`,
-  // One row for each split of a transaction that counts in the balance; categoryId is '' when it has no splits.
-  `CREATE TABLE postings (
-    transactionId TEXT NOT NULL, splitIndex INTEGER NOT NULL, accountId TEXT NOT NULL, month TEXT NOT NULL,
-    date TEXT NOT NULL, categoryId TEXT NOT NULL, isIncome INTEGER NOT NULL, amount INTEGER NOT NULL,
-    PRIMARY KEY (transactionId, splitIndex)
+  // categoryId is '' for the transactions that have no splits.
+  `CREATE TABLE categoryTotals (
+    accountId TEXT NOT NULL, month TEXT NOT NULL, categoryId TEXT NOT NULL,
+    income INTEGER NOT NULL, expense INTEGER NOT NULL,
+    PRIMARY KEY (accountId, month, categoryId)
   ) STRICT, WITHOUT ROWID`,
-  'CREATE INDEX postingsInReportOrder ON postings (accountId, month, categoryId, isIncome, date, amount)',
 ];
 
-const ADD_NEW_ROW = `
-  INSERT INTO monthlyTotals
-    VALUES (NEW.accountId, substr(NEW.date, 1, 7), NEW.signedAmount, NEW.signedAmount * (NEW.state = 'cleared'))
-    ON CONFLICT DO UPDATE SET net = net + excluded.net, clearedNet = clearedNet + excluded.clearedNet;
-  INSERT INTO postings
-    SELECT NEW.id, coalesce(split.key, 0), NEW.accountId, substr(NEW.date, 1, 7), NEW.date,
-      coalesce(split.value ->> 'categoryId', ''), NEW.kind = 'deposit', coalesce(split.value ->> 'amount', NEW.amount)
-    FROM (SELECT 1) LEFT JOIN json_each(NEW.splits) AS split
-    WHERE NEW.signedAmount != 0;`;
+/** In a trigger, the NEW row is added to the totals and the OLD row is subtracted. */
+type TriggerRow = 'NEW' | 'OLD';
+const SIGNS = {NEW: 1, OLD: -1};
 
-const REMOVE_OLD_ROW = `
-  UPDATE monthlyTotals
-    SET net = net - OLD.signedAmount, clearedNet = clearedNet - OLD.signedAmount * (OLD.state = 'cleared')
-    WHERE accountId = OLD.accountId AND month = substr(OLD.date, 1, 7);
-  DELETE FROM postings WHERE transactionId = OLD.id;`;
+function buildMonthlyAdjustment(row: TriggerRow): string {
+  const amount = `${SIGNS[row]} * ${row}.signedAmount`;
+  return `INSERT INTO monthlyTotals
+    VALUES (${row}.accountId, substr(${row}.date, 1, 7), ${amount}, ${amount} * (${row}.state = 'cleared'))
+    ON CONFLICT DO UPDATE SET net = net + excluded.net, clearedNet = clearedNet + excluded.clearedNet;`;
+}
+
+function buildCategoryAdjustment(row: TriggerRow): string {
+  const amount = `${SIGNS[row]} * coalesce(split.value ->> 'amount', ${row}.amount)`;
+  return `INSERT INTO categoryTotals
+    SELECT ${row}.accountId, substr(${row}.date, 1, 7), coalesce(split.value ->> 'categoryId', ''),
+      iif(${row}.signedAmount > 0, ${amount}, 0), iif(${row}.signedAmount < 0, ${amount}, 0)
+    FROM (SELECT 1) LEFT JOIN json_each(${row}.splits) AS split
+    WHERE ${row}.signedAmount != 0
+    ON CONFLICT DO UPDATE SET income = income + excluded.income, expense = expense + excluded.expense;`;
+}
+
+/** `columns` are those of `transactions` on which the table's totals depend. */
+function buildTriggers(
+  table: string,
+  columns: string[],
+  buildAdjustment: (row: TriggerRow) => string,
+): string[] {
+  const hasChanged = columns
+    .map(column => `OLD.${column} != NEW.${column}`)
+    .join(' OR ');
+  return [
+    `CREATE TRIGGER ${table}AfterInsert AFTER INSERT ON transactions BEGIN ${buildAdjustment('NEW')} END`,
+    `CREATE TRIGGER ${table}AfterUpdate AFTER UPDATE ON transactions WHEN ${hasChanged}
+      BEGIN ${buildAdjustment('OLD')} ${buildAdjustment('NEW')} END`,
+    `CREATE TRIGGER ${table}AfterDelete AFTER DELETE ON transactions BEGIN ${buildAdjustment('OLD')} END`,
+  ];
+}
 
 const TRIGGERS = [
-  `CREATE TRIGGER afterTransactionInsert AFTER INSERT ON transactions BEGIN ${ADD_NEW_ROW} END`,
-  `CREATE TRIGGER afterTransactionUpdate
-    AFTER UPDATE OF accountId, kind, date, amount, state, splits, deleted ON transactions
-    BEGIN ${REMOVE_OLD_ROW} ${ADD_NEW_ROW} END`,
-  `CREATE TRIGGER afterTransactionDelete AFTER DELETE ON transactions BEGIN ${REMOVE_OLD_ROW} END`,
+  ...buildTriggers(
+    'monthlyTotals',
+    ['accountId', 'date', 'signedAmount', 'state'],
+    buildMonthlyAdjustment,
+  ),
+  ...buildTriggers(
+    'categoryTotals',
+    ['accountId', 'date', 'signedAmount', 'splits'],
+    buildCategoryAdjustment,
+  ),
 ];
 
 const SYNC_TABLES = [

@@ -7,6 +7,7 @@ import {
   indexCategoryIdsByName,
   replaceCategoryAliases,
 } from '../sync/categoryMerge';
+import {raiseCheckNos} from './restorePlan';
 
 type AccountChild = BaseRecord & {accountId: string};
 
@@ -68,7 +69,7 @@ export function buildImportedRecords(
 ): RecordCollections {
   assertNoIdCollision(imported, current);
   const account = selectAdditions(
-    imported.account,
+    raiseCheckNos(imported.account, current.account),
     current.account,
     () => true,
     now,
@@ -95,8 +96,17 @@ export function buildImportedRecords(
     imported.category.filter(({id}) => !liveCategoriesById.has(id)),
     indexCategoryIdsByName(liveCategories),
   );
+  // A deleted account's printed checks exist on paper, so they return with it even if the file lacks them.
+  const printedChecks = current.transaction
+    .filter(
+      check => check.printedAt !== null && addedAccounts.has(check.accountId),
+    )
+    .map(check => ({...check, deleted: false}));
+  const importedTransactions = [
+    ...indexById([...printedChecks, ...imported.transaction]).values(),
+  ];
   const transaction = selectChildren(
-    imported.transaction,
+    importedTransactions,
     current.transaction,
   ).map(record => replaceCategoryAliases(record, aliases));
   const favorite = selectChildren(imported.favorite, current.favorite).map(

@@ -13,7 +13,10 @@ export interface RestoreImpact {
   keptPrintedCount: number;
 }
 
-function raiseCheckNos(restored: Account[], current: Account[]): Account[] {
+export function raiseCheckNos(
+  restored: Account[],
+  current: Account[],
+): Account[] {
   const currentById = indexById(current);
   return restored.map(account => ({
     ...account,
@@ -24,9 +27,9 @@ function raiseCheckNos(restored: Account[], current: Account[]): Account[] {
   }));
 }
 
-/** Returns the checks that were printed after the backup and whose account it restores. They exist on paper. */
+/** Returns the checks whose printing the backup does not record, and whose account it restores. They exist on paper. */
 function findChecksPrintedSince(
-  {records, createdAt}: BackupFile,
+  {records}: BackupFile,
   current: Transaction[],
 ): Transaction[] {
   const restoredById = indexById(records.transaction);
@@ -35,8 +38,10 @@ function findChecksPrintedSince(
   );
   return current.flatMap(check => {
     const restored = restoredById.get(check.id);
-    const knownUntil = restored ? (restored.printedAt ?? '') : createdAt;
-    if (check.printedAt === null || check.printedAt <= knownUntil) {
+    if (
+      check.printedAt === null ||
+      check.printedAt <= (restored?.printedAt ?? '')
+    ) {
       return [];
     }
     const accountId = accountIds.has(check.accountId)
@@ -52,20 +57,19 @@ function findChecksPrintedSince(
   });
 }
 
-function getPaymentKey({accountId, date, payee, amount}: Transaction): string {
-  return JSON.stringify([accountId, date, payee, amount]);
-}
-
-/** Keeps a check void if one of `printedChecks` has replaced it, so that the payment is debited once. */
+/** Keeps a printed check void if one of `printedChecks` may have replaced it, so that the payment is debited once. */
 function keepRewrittenChecksVoid(
   restored: Transaction[],
   current: Transaction[],
   printedChecks: Transaction[],
 ): Transaction[] {
-  const paymentKeys = new Set(printedChecks.map(getPaymentKey));
+  const accountIds = new Set(printedChecks.map(check => check.accountId));
   const voidChecks = indexById(
     current.filter(
-      check => check.state === 'void' && paymentKeys.has(getPaymentKey(check)),
+      check =>
+        check.state === 'void' &&
+        check.printedAt !== null &&
+        accountIds.has(check.accountId),
     ),
   );
   return restored.map(check =>

@@ -69,12 +69,15 @@ export function listLinkPasses({firstDay, lastDay}: Period): MatchPass[] {
   ];
 }
 
+const CHECK_WORD = /\b(?:check|cheque|chk|draft)\b(?! ?card)/i;
+
 function listPayeeWords(payee: string): string[] {
   return payee.toLowerCase().match(/[a-z]{3,}/g) ?? [];
 }
 
 /** The passes over the entries that this source has not linked. Two different check numbers share no key. */
 export function listRegisterPasses(
+  rows: readonly RowItem[],
   entries: readonly EntryItem[],
   {firstDay, lastDay}: Period,
 ): MatchPass[] {
@@ -92,6 +95,7 @@ export function listRegisterPasses(
         `${item.amount}:${listPayeeWords(item.entry.payee)[0]}`,
       ]),
   );
+  const hasCheckNos = rows.some(({link}) => link.checkNo !== null);
   const knownPayeeKeys = new Set(payeeKeys.values());
   const getAmountKey = (item: EntryItem) =>
     payeeKeys.has(item) && `${item.amount}`;
@@ -128,8 +132,16 @@ export function listRegisterPasses(
       getEntryKey: item => item.entry.checkNo === null && getAmountKey(item),
     },
     {
-      getRowKey: ({link}) => link.checkNo === null && `${link.amount}`,
+      getRowKey: ({row, link}) =>
+        link.checkNo === null && CHECK_WORD.test(row.payee) && `${link.amount}`,
       getEntryKey: getAmountKey,
+    },
+    // Any other row can pay a check only if the file omits check numbers, and the check exists on paper.
+    {
+      getRowKey: ({link}) => !hasCheckNos && `${link.amount}`,
+      getEntryKey: item =>
+        !(item.entry.printQueued && item.entry.state === 'recorded') &&
+        getAmountKey(item),
     },
   ];
 }

@@ -49,7 +49,7 @@ export async function matchRows(
   let pairs: [RowItem, EntryItem][] = [];
   for (const pass of [
     ...listLinkPasses(period),
-    ...listRegisterPasses(entries, period),
+    ...listRegisterPasses(rows, entries, period),
   ]) {
     const freeRows = rows.filter(row => !matches.has(row));
     if (freeRows.length === 0 || freeEntries.size === 0) {

@@ -151,9 +151,9 @@ export const importing = {
     confirm: 'Undo import',
     finished: 'Import undone',
     finishedWithKept_one:
-      'Import undone. 1 entry stays, because you printed or moved it.',
+      'Import undone. 1 entry stays, because you printed, reconciled or moved it.',
     finishedWithKept_other:
-      'Import undone. {{countText}} entries stay, because you printed or moved them.',
+      'Import undone. {{countText}} entries stay, because you printed, reconciled or moved them.',
   },
   errors: {
     fileTooLarge:

@@ -9,6 +9,8 @@ const PRAGMAS = [
   'synchronous = FULL',
   'fullfsync = ON',
   'foreign_keys = ON',
+  // Before Android 13, SQLite finds no writable directory for a statement's temporary journal.
+  'temp_store = MEMORY',
   // When Android recreates the activity, the previous connection may still be committing.
   'busy_timeout = 5000',
 ];

@@ -13,6 +13,7 @@ import {
 } from '../../domain/backup/restorePlan';
 import type {RecordByType, RecordType} from '../../domain/records';
 import {getNow, type ServiceContext} from '../context';
+import {deleteLastImport} from '../importing/lastImport';
 import {readSyncCredential} from '../server/credential';
 import {attemptSync} from '../sync/attemptSync';
 import {mergeCategories, skipAllUsedCheckNos} from '../sync/normalizeRecords';
@@ -80,6 +81,10 @@ export function restoreBackup(
         onProgress,
       );
       await mergeCategories(sql);
+      // An import's undo log describes records that the restore has replaced.
+      for (const {id} of current.account) {
+        await deleteLastImport(sql, id);
+      }
     });
   });
 }

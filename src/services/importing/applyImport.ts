@@ -8,8 +8,9 @@ import {
   type ProgressListener,
 } from '../../importing/progress';
 import type {SqlDriver} from '../../platform/adapters';
-import {createId, getNow, type ServiceContext} from '../context';
+import {getNow, type ServiceContext} from '../context';
 import {createCategoryResolver} from './importedCategories';
+import {skipImportedCheckNos} from './importedCheckNos';
 import {
   buildImportedTransaction,
   buildMatchUpdate,
@@ -21,6 +22,7 @@ import {
   type UndoLog,
 } from './lastImport';
 import {confirmPlan, type ImportReview} from './reviewImport';
+import {assignRowIds} from './rowIds';
 
 const CHUNK_ROW_COUNT = 500;
 
@@ -32,7 +34,7 @@ async function addRows(
   rows: readonly PlannedRow[],
   now: Date,
   onChunk: ChunkListener,
-): Promise<Omit<UndoLog, 'matches'>> {
+): Promise<Pick<UndoLog, 'addedIds' | 'categoryIds'>> {
   const categories = createCategoryResolver(
     await listLiveRecords(sql, 'category'),
     now,
@@ -40,8 +42,7 @@ async function addRows(
   const updatedAt = now.toISOString();
   // The creation times end at `now`, so that the user's next entry follows the imported ones.
   const firstCreationTime = now.getTime() - rows.length + 1;
-  // In ascending order, the ids of one statement fall on a few pages of each index rather than on all of them.
-  const addedIds = rows.map(() => createId()).sort();
+  const addedIds = await assignRowIds(sql, accountId, rows);
   let rowIndex = 0;
   for (const chunk of splitIntoChunks(rows, CHUNK_ROW_COUNT)) {
     const transactions = chunk.map(planned => {
@@ -94,8 +95,9 @@ export function applyImport(
   onProgress?: ProgressListener,
 ): Promise<ImportSummary> {
   return context.database.write(async sql => {
+    const plan = await confirmPlan(sql, review);
     const {rowsToAdd, rowsToMatch, netAmount, alerts} = listImportChanges(
-      await confirmPlan(sql, review),
+      plan,
       overrides,
     );
     const {accountId, fileName} = review.request;
@@ -115,6 +117,15 @@ export function applyImport(
       now,
       reportChunk,
     );
+    await skipImportedCheckNos(
+      sql,
+      accountId,
+      [
+        ...rowsToAdd.map(({link}) => link.checkNo),
+        ...plan.skippedRows.map(({row}) => row.checkNo),
+      ],
+      now,
+    );
     const summary: ImportSummary = {
       fileName,
       importedAt: now.toISOString(),
@@ -125,7 +136,11 @@ export function applyImport(
     };
     // An import that changes nothing leaves the previous one undoable.
     if (totalCount > 0) {
-      await saveLastImport(sql, accountId, summary, {...added, matches});
+      await saveLastImport(sql, accountId, summary, {
+        ...added,
+        matches,
+        importedAt: summary.importedAt,
+      });
     }
     return summary;
   });

@@ -24,6 +24,7 @@ export type StateBeforeMatch = Pick<
 >;
 
 export interface UndoLog {
+  importedAt: Timestamp;
   addedIds: string[];
   categoryIds: string[];
   matches: StateBeforeMatch[];

@@ -17,7 +17,7 @@ import {
 const CHUNK_ROW_COUNT = 500;
 
 export interface UndoResult {
-  /** Added entries that stay, because they have since been printed or moved to another account. */
+  /** Added entries that stay, because they have since been printed, reconciled or moved to another account. */
   keptCount: number;
 }
 
@@ -88,7 +88,13 @@ export function undoLastImport(
     const now = getNow(context);
     let keptCount = 0;
     await reviseTransactions(sql, undoLog.addedIds, now, transaction => {
-      if (isDeletable(transaction) && transaction.accountId === accountId) {
+      const isReconciledSince =
+        (transaction.reconciledAt ?? '') > undoLog.importedAt;
+      if (
+        isDeletable(transaction) &&
+        !isReconciledSince &&
+        transaction.accountId === accountId
+      ) {
         return {deleted: true};
       }
       keptCount += 1;

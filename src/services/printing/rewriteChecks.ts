@@ -1,8 +1,8 @@
-import {saveRecords} from '../../database/recordQueries';
+import {findRecords, saveRecords} from '../../database/recordQueries';
 import {AppError} from '../../domain/AppError';
 import type {Transaction} from '../../domain/records';
 import {reviseRecord} from '../../domain/revisions';
-import {getNow, type ServiceContext} from '../context';
+import {createId, deriveId, getNow, type ServiceContext} from '../context';
 import {writeTransaction} from '../transactions';
 import {readCheckSelection} from './checkSelection';
 
@@ -29,11 +29,17 @@ export function voidAndRewriteChecks(
       await saveRecords(sql, 'transaction', [
         reviseRecord(check, {state: 'void'}, now),
       ]);
+      const derivedId = deriveId(check.id);
+      // The id is taken when a restore has undone an earlier rewrite.
+      const [earlierReplacement] = await findRecords(sql, 'transaction', [
+        derivedId,
+      ]);
       replacements.push(
         await writeTransaction(
           sql,
           {...check, id: undefined, checkNo: null, printQueued: true},
           now,
+          earlierReplacement ? createId() : derivedId,
         ),
       );
     }

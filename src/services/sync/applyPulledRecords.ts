@@ -10,6 +10,7 @@ import type {RecordByType, RecordType} from '../../domain/records';
 import {
   isReviewableConflict,
   keepHigherCheckNo,
+  reviseAutomatically,
 } from '../../domain/sync/concurrentVersions';
 import {
   isSameVersion,
@@ -52,6 +53,16 @@ export async function applyPulledRecords<Type extends RecordType>(
     const mayBeBaseVersion =
       isLocalWinner && (isFirstPull || echoedIds.has(pulled.id));
     const isConcurrent = editedIds.has(pulled.id) && !mayBeBaseVersion;
+    if (
+      isConcurrent &&
+      type === 'account' &&
+      loser.deleted &&
+      !winner.deleted
+    ) {
+      // The account's entries were deleted with it, so keeping it would show a wrong balance.
+      unsentWinners.push(reviseAutomatically({...winner, deleted: true}, {}));
+      continue;
+    }
     if (isConcurrent && isReviewableConflict(winner, loser)) {
       const origin = isLocalWinner ? 'otherDevice' : 'thisDevice';
       await insertConflict(sql, type, origin, loser);
