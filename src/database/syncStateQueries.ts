@@ -1,5 +1,6 @@
 import type {Cursor} from '../domain/sync/protocol';
 import type {SqlDriver} from '../platform/adapters';
+import {deleteMetadata, saveMetadata, selectMetadata} from './metadataQueries';
 
 /** How far the records have caught up with the paired data set. It exists only while sync is on. */
 export interface SyncState {
@@ -13,26 +14,14 @@ export interface SyncState {
 const SYNC_STATE_KEY = 'syncState';
 
 /** Returns `null` when sync is off. */
-export async function selectSyncState(
-  sql: SqlDriver,
-): Promise<SyncState | null> {
-  const [row] = await sql.execute<{value: string}>(
-    'SELECT value FROM metadata WHERE key = ?',
-    [SYNC_STATE_KEY],
-  );
-  return row ? JSON.parse(row.value) : null;
+export function selectSyncState(sql: SqlDriver): Promise<SyncState | null> {
+  return selectMetadata(sql, SYNC_STATE_KEY);
 }
 
-export async function saveSyncState(
-  sql: SqlDriver,
-  state: SyncState,
-): Promise<void> {
-  await sql.execute('INSERT OR REPLACE INTO metadata VALUES (?, ?)', [
-    SYNC_STATE_KEY,
-    JSON.stringify(state),
-  ]);
+export function saveSyncState(sql: SqlDriver, state: SyncState): Promise<void> {
+  return saveMetadata(sql, SYNC_STATE_KEY, state);
 }
 
-export async function deleteSyncState(sql: SqlDriver): Promise<void> {
-  await sql.execute('DELETE FROM metadata WHERE key = ?', [SYNC_STATE_KEY]);
+export function deleteSyncState(sql: SqlDriver): Promise<void> {
+  return deleteMetadata(sql, SYNC_STATE_KEY);
 }

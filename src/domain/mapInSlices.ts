@@ -1,3 +1,5 @@
+import {yieldToEventLoop} from './yieldToEventLoop';
+
 const SLICE_LENGTH = 500;
 
 /**
@@ -13,7 +15,7 @@ export async function mapInSlices<Item, Result>(
   for (const [index, item] of items.entries()) {
     if (index > 0 && index % SLICE_LENGTH === 0) {
       onProgress?.(index / items.length);
-      await new Promise<void>(resolve => setTimeout(resolve, 0));
+      await yieldToEventLoop();
     }
     results.push(mapItem(item, index));
   }

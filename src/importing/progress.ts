@@ -8,8 +8,3 @@ export function reportStage(
 ): ProgressListener {
   return fraction => onProgress?.(start + fraction * (end - start));
 }
-
-/** Lets the screen draw and respond between two long steps. */
-export function yieldToEventLoop(): Promise<void> {
-  return new Promise(resolve => setTimeout(resolve, 0));
-}

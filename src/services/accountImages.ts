@@ -11,8 +11,6 @@ import type {SqlDriver} from '../platform/adapters';
 import type {PngImage} from '../printing/page';
 import {createBaseRecord, type ServiceContext} from './context';
 
-export type {PngImage};
-
 export type AccountImages = Record<ImageRole, PngImage | null>;
 /** An absent role keeps its image, and `null` removes it. */
 export type AccountImageChanges = Partial<AccountImages>;

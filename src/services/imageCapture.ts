@@ -11,7 +11,7 @@ import {
   shrinkImage,
   type PixelSize,
 } from '../printing/images/rasterImages';
-import type {PngImage} from './accountImages';
+import type {PngImage} from '../printing/page';
 import type {ServiceContext} from './context';
 
 // About 300 dpi at the largest printed size. Every print job decodes the PNG in JavaScript, so more pixels cost time.

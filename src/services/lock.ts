@@ -25,7 +25,7 @@ export function getAuthenticationMethod(
   return context.adapters.deviceAuthentication.getMethod();
 }
 
-function authenticate(
+function authenticateOwner(
   context: ServiceContext,
   promptName: 'signIn' | 'enable' | 'disable',
 ): Promise<AuthenticationResult> {
@@ -37,7 +37,7 @@ function authenticate(
 
 export async function signIn(context: ServiceContext): Promise<SignInResult> {
   if ((await getAuthenticationMethod(context)) !== 'none') {
-    return authenticate(context, 'signIn');
+    return authenticateOwner(context, 'signIn');
   }
   // A full disk must not shut the owner out; the next sign-in repeats the write.
   await lockSetting
@@ -60,7 +60,10 @@ export async function setLockEnabled(
     }
     return lockSetting.write(context, false);
   }
-  const result = await authenticate(context, isEnabled ? 'enable' : 'disable');
+  const result = await authenticateOwner(
+    context,
+    isEnabled ? 'enable' : 'disable',
+  );
   if (result === 'authenticated') {
     await lockSetting.write(context, isEnabled);
   } else if (result !== 'cancelled') {

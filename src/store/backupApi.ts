@@ -1,4 +1,5 @@
 import type {Backup} from '../domain/sync/protocol';
+import {getDailyBackupFailure} from '../services/backup/createBackup';
 import {
   listLocalBackups,
   type LocalBackup,
@@ -13,12 +14,17 @@ import {getSyncStatus, type SyncStatus} from '../services/sync/syncStatus';
 import {createQueryFn, localApi, remoteApi} from './api';
 
 export const {
+  useDailyBackupFailureQuery,
   useLocalBackupsQuery,
   useSyncCredentialQuery,
   useSyncReviewQuery,
   useSyncStatusQuery,
 } = localApi.injectEndpoints({
   endpoints: build => ({
+    dailyBackupFailure: build.query<string | null, void>({
+      queryFn: createQueryFn(getDailyBackupFailure),
+      providesTags: ['backups'],
+    }),
     localBackups: build.query<LocalBackup[], void>({
       queryFn: createQueryFn(listLocalBackups),
       providesTags: ['backups'],

@@ -26,10 +26,11 @@ function createDialogs(showDialog: ShowDialog) {
     showDialog,
     chooseValue,
     async confirmAction(confirmation: Confirmation): Promise<boolean> {
-      const answer = await showDialog<boolean>(confirmation.title, close => (
-        <ConfirmationContent {...confirmation} onAnswer={close} />
-      ));
-      return answer === true;
+      const isConfirmed = await showDialog<boolean>(
+        confirmation.title,
+        close => <ConfirmationContent {...confirmation} onAnswer={close} />,
+      );
+      return isConfirmed === true;
     },
     /** An item that is `false` is left out, so that callers can write `condition && {...}`. */
     async showMenu(

@@ -22,11 +22,6 @@ export interface RotateRequest {
   retryToken?: string;
 }
 
-/** The body of `POST /sync/push`. */
-export interface PushRequest {
-  records: SyncRecord[];
-}
-
 /** `accepted`: the server holds this version, now or from an earlier push. `superseded`: it holds a winning one. */
 export type PushStatus = 'accepted' | 'superseded' | 'rejected';
 
@@ -38,7 +33,10 @@ export interface PushResult {
   reason?: string;
 }
 
-/** A device whose cursor equals `previousCursor` can advance to `cursor` without pulling its own records. */
+/**
+ * The response of `POST /sync/push`, whose body is `{records: SyncRecord[]}`.
+ * A device whose cursor equals `previousCursor` can advance to `cursor` without pulling its own records.
+ */
 export interface PushResponse {
   /** In the order of the request's records. */
   results: PushResult[];

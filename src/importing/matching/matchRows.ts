@@ -1,5 +1,5 @@
 import {groupItems} from '../../domain/collections';
-import {yieldToEventLoop} from '../progress';
+import {yieldToEventLoop} from '../../domain/yieldToEventLoop';
 import type {EntryItem, RowItem} from './matchItems';
 import {
   listLinkPasses,

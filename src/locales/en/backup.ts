@@ -2,6 +2,7 @@ export const backup = {
   title: 'Backup & Sync',
   backUpNow: 'Back up now',
   created: 'Backup saved',
+  dailyFailed: 'Today’s backup wasn’t saved',
   kilobytes: '{{size}} KB',
   megabytes: '{{size}} MB',
   entryCount_one: '1 entry',

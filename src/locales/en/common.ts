@@ -10,7 +10,6 @@ export const common = {
   cancel: 'Cancel',
   close: 'Close',
   delete: 'Delete',
-  edit: 'Edit',
   done: 'Done',
   undo: 'Undo',
   print: 'Print',

@@ -1,4 +1,3 @@
-import {isPersonalStandard} from '../../domain/accountRules';
 import {i18n} from '../../locales/i18n';
 import {createOutline, createRule} from '../elements';
 import type {PrintFonts} from '../fonts';
@@ -6,7 +5,7 @@ import type {PageElement, Point} from '../page';
 import {layOutText} from '../textLayout';
 import type {CheckTemplate} from './checkContent';
 import type {CheckFields} from './checkFields';
-import {layOutLetterhead} from './letterhead';
+import {layOutLetterheads} from './letterhead';
 
 /** The distance from a baseline down to the rule under it. */
 export const RULE_OFFSET = 3;
@@ -94,37 +93,16 @@ function layOutRules({
 }
 
 export function layOutCheckForm(
-  {fonts, account, images}: CheckTemplate,
+  template: CheckTemplate,
   fields: CheckFields,
 ): CheckForm {
-  const hasSecondName =
-    isPersonalStandard(account) && account.ownerLine2 !== '';
-  const owner = layOutLetterhead(
-    fonts,
-    {
-      logo: images.logo,
-      nameLines: hasSecondName
-        ? [account.ownerLine1, account.ownerLine2]
-        : [account.ownerLine1],
-      address: account.address,
-    },
-    fields.owner,
-  );
-  const bank = layOutLetterhead(
-    fonts,
-    {
-      logo: images.bankLogo,
-      nameLines: [account.bankName],
-      address: account.bankAddress,
-    },
-    fields.bank,
-  );
+  const {fonts, account} = template;
+  const {logos, texts} = layOutLetterheads(template, fields);
   return {
-    logos: [...owner.logo, ...bank.logo],
+    logos,
     artwork: [
       ...layOutBorder(fields),
-      ...owner.text,
-      ...bank.text,
+      ...texts,
       ...layOutText(fonts, account.fractionalRouting, fields.fractionalRouting),
       ...layOutLabels(fonts, fields),
       createOutline(fields.amountBox),

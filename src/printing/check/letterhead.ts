@@ -1,7 +1,9 @@
+import {isPersonalStandard} from '../../domain/accountRules';
 import {fitImage} from '../elements';
 import type {PrintFonts} from '../fonts';
 import type {PageElement, PngImage} from '../page';
 import {LINE_HEIGHT, layOutLines, layOutText} from '../textLayout';
+import type {CheckTemplate} from './checkContent';
 import type {LetterheadField} from './checkFields';
 
 const LOGO_GAP = 6;
@@ -14,7 +16,7 @@ interface Letterhead {
 }
 
 /** Returns the logo and the text apart, because pre-printed stock already has the text. */
-export function layOutLetterhead(
+function layOutLetterhead(
   fonts: PrintFonts,
   {logo, nameLines, address}: Letterhead,
   field: LetterheadField,
@@ -46,4 +48,36 @@ export function layOutLetterhead(
     size: field.addressSize,
   });
   return {logo: image ? [image] : [], text: [...names, ...addressLines]};
+}
+
+/** Lays out the owner's and the bank's letterheads. The logos are separate, because they print on pre-printed stock too. */
+export function layOutLetterheads(
+  {fonts, account, images}: CheckTemplate,
+  fields: Record<'owner' | 'bank', LetterheadField>,
+): {logos: PageElement[]; texts: PageElement[]} {
+  const secondName = isPersonalStandard(account) ? account.ownerLine2 : '';
+  const owner = layOutLetterhead(
+    fonts,
+    {
+      logo: images.logo,
+      nameLines: secondName
+        ? [account.ownerLine1, secondName]
+        : [account.ownerLine1],
+      address: account.address,
+    },
+    fields.owner,
+  );
+  const bank = layOutLetterhead(
+    fonts,
+    {
+      logo: images.bankLogo,
+      nameLines: [account.bankName],
+      address: account.bankAddress,
+    },
+    fields.bank,
+  );
+  return {
+    logos: [...owner.logo, ...bank.logo],
+    texts: [...owner.text, ...bank.text],
+  };
 }

@@ -1,8 +1,7 @@
-import {isPersonalStandard} from '../../domain/accountRules';
 import {i18n} from '../../locales/i18n';
 import type {CheckTemplate} from '../check/checkContent';
 import {RULE_OFFSET} from '../check/checkForm';
-import {layOutLetterhead} from '../check/letterhead';
+import {layOutLetterheads} from '../check/letterhead';
 import {createLine, createOutline, createRule} from '../elements';
 import type {PrintFonts} from '../fonts';
 import {convertInches, type PageElement} from '../page';
@@ -52,34 +51,16 @@ function layOutTable(fonts: PrintFonts, fields: SlipFields): PageElement[] {
 
 /** Returns the logos and the rest of the empty form apart, because pre-printed stock already has the rest. */
 export function layOutSlipForm(
-  {fonts, account, images}: CheckTemplate,
+  template: CheckTemplate,
   fields: SlipFields,
 ): {logos: PageElement[]; artwork: PageElement[]} {
-  const secondName = isPersonalStandard(account) ? account.ownerLine2 : '';
-  const owner = layOutLetterhead(
-    fonts,
-    {
-      logo: images.logo,
-      nameLines: [account.ownerLine1, secondName].filter(Boolean),
-      address: account.address,
-    },
-    fields.owner,
-  );
-  const bank = layOutLetterhead(
-    fonts,
-    {
-      logo: images.bankLogo,
-      nameLines: [account.bankName],
-      address: account.bankAddress,
-    },
-    fields.bank,
-  );
+  const {fonts} = template;
+  const {logos, texts} = layOutLetterheads(template, fields);
   return {
-    logos: [...owner.logo, ...bank.logo],
+    logos,
     artwork: [
       createOutline(fields.border, BORDER_STROKE_WIDTH),
-      ...owner.text,
-      ...bank.text,
+      ...texts,
       ...layOutLabels(fonts, fields),
       ...layOutTable(fonts, fields),
     ],

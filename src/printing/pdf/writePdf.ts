@@ -1,4 +1,5 @@
 import {Duplex, PDFDocument, PDFName, PrintScaling} from 'pdf-lib';
+import {yieldToEventLoop} from '../../domain/yieldToEventLoop';
 import type {Calibration} from '../calibration';
 import type {PrintFonts} from '../fonts';
 import {PAGE_HEIGHT, PAGE_WIDTH, type Page} from '../page';
@@ -33,7 +34,7 @@ export async function writePdf(
   for (const [index, elements] of printedPages.entries()) {
     if (index % PAGES_PER_YIELD === PAGES_PER_YIELD - 1) {
       onProgress?.(index / pages.length);
-      await new Promise<void>(resolve => setTimeout(resolve, 0));
+      await yieldToEventLoop();
     }
     // Not compressed: on Hermes, deflating takes longer than the rest of the job.
     const stream = document.context.stream(

@@ -7,7 +7,7 @@ import {Icon, type IconName} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
 import {useAction} from '../../components/useAction';
 import type {ImageRole} from '../../domain/records';
-import type {PngImage} from '../../services/accountImages';
+import type {PngImage} from '../../printing/page';
 import {pickAccountImage} from '../../services/imageCapture';
 import {useColors} from '../../theme/theme';
 import {radius, sizes, spacing} from '../../theme/tokens';

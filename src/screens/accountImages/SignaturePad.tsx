@@ -12,7 +12,7 @@ import {
   buildStrokePath,
   type Stroke,
 } from '../../printing/images/drawnSignature';
-import type {PngImage} from '../../services/accountImages';
+import type {PngImage} from '../../printing/page';
 import {createDrawnSignature} from '../../services/imageCapture';
 import {lightPalette} from '../../theme/palette';
 import {useColors} from '../../theme/theme';

@@ -1,7 +1,7 @@
 import {Divider, makeStyles} from '@rneui/themed';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {ACCOUNT_ICONS, describeAccount} from '../../components/AccountPickers';
+import {ACCOUNT_ICONS, describeAccount} from '../../components/accountLabels';
 import {AmountText} from '../../components/AmountText';
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';

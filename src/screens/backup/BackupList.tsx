@@ -12,6 +12,7 @@ import {mergeBackupLists} from '../../services/backup/backupList';
 import {createBackup} from '../../services/backup/createBackup';
 import type {SyncCondition} from '../../services/sync/syncStatus';
 import {
+  useDailyBackupFailureQuery,
   useLocalBackupsQuery,
   useServerBackupsQuery,
 } from '../../store/backupApi';
@@ -32,6 +33,7 @@ export function BackupList({
 }) {
   const {t} = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
+  const {data: dailyFailure} = useDailyBackupFailureQuery();
   const localQuery = useLocalBackupsQuery();
   const serverQuery = useServerBackupsQuery(undefined, {
     skip: SERVERLESS_CONDITIONS.includes(condition),
@@ -59,6 +61,13 @@ export function BackupList({
         isLoading={isBackingUp}
         onPress={backUp}
       />
+      {dailyFailure ? (
+        <Notice
+          tone="warning"
+          title={t('backup.dailyFailed')}
+          message={dailyFailure}
+        />
+      ) : null}
       <QueryView query={localQuery}>
         {() => (
           <Section

@@ -6,7 +6,7 @@ import {
 } from '../../components/AccountsRequired';
 import {AppButton} from '../../components/AppButton';
 import {Columns} from '../../components/Columns';
-import {AccountSelectField} from '../../components/AccountPickers';
+import {AccountSelectField} from '../../components/AccountSelectField';
 import {parseIntegerField} from '../../components/form/fieldValues';
 import {FormScreen} from '../../components/form/FormScreen';
 import {SegmentedField} from '../../components/form/SegmentedField';

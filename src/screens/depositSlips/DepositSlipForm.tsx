@@ -3,7 +3,7 @@ import {AppButton} from '../../components/AppButton';
 import {ButtonRow} from '../../components/ButtonRow';
 import {Columns} from '../../components/Columns';
 import {useDialogs} from '../../components/dialogs/useDialogs';
-import {AccountSelectField} from '../../components/AccountPickers';
+import {AccountSelectField} from '../../components/AccountSelectField';
 import {AmountField} from '../../components/form/AmountField';
 import {DateField} from '../../components/form/DateField';
 import {FormScreen} from '../../components/form/FormScreen';

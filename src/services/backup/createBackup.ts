@@ -6,8 +6,10 @@ import {
 import {getLocalDate} from '../../domain/dates';
 import type {IsoDate} from '../../domain/records';
 import {createTaskQueue} from '../../domain/taskQueue';
+import {describeError} from '../../locales/describeError';
 import {defineContextState, getNow, type ServiceContext} from '../context';
 import {defineDeviceSetting} from '../deviceSettings';
+import {reportUnexpectedError} from '../errorReports';
 import {readSyncCredential} from '../server/credential';
 import {enqueueJob} from '../sync/jobQueue';
 import {writeLocalBackup} from './localBackups';
@@ -30,6 +32,35 @@ export async function createBackup(
     await enqueueJob(context, {kind: 'uploadBackup', fileName});
   }
   return fileName;
+}
+
+const getDailyBackupState = defineContextState(() => ({
+  failureMessage: null as string | null,
+}));
+
+/** Returns the user's message if the latest attempt at a daily backup failed, and otherwise `null`. */
+export async function getDailyBackupFailure(
+  context: ServiceContext,
+): Promise<string | null> {
+  return getDailyBackupState(context).failureMessage;
+}
+
+/** Runs `createDailyBackup` with no user waiting, so it keeps a failure for the screens to show. */
+export async function attemptDailyBackup(
+  context: ServiceContext,
+): Promise<void> {
+  const state = getDailyBackupState(context);
+  const previousMessage = state.failureMessage;
+  try {
+    await createDailyBackup(context);
+    state.failureMessage = null;
+  } catch (error) {
+    reportUnexpectedError(context, error);
+    state.failureMessage = describeError(error);
+  }
+  if (state.failureMessage !== previousMessage) {
+    context.changeEvents.emit('backups');
+  }
 }
 
 /** Takes the day's automatic backup if there is an account and the records have changed since the last one. */

@@ -1,12 +1,10 @@
 import {saveMatchUpdates} from '../../database/importQueries';
 import {listLiveRecords, saveRecords} from '../../database/recordQueries';
 import {splitIntoChunks} from '../../domain/collections';
+import {yieldToEventLoop} from '../../domain/yieldToEventLoop';
 import {listImportChanges, type Overrides} from '../../importing/importChanges';
 import type {PlannedRow} from '../../importing/planImport';
-import {
-  yieldToEventLoop,
-  type ProgressListener,
-} from '../../importing/progress';
+import type {ProgressListener} from '../../importing/progress';
 import type {SqlDriver} from '../../platform/adapters';
 import {getNow, type ServiceContext} from '../context';
 import {createCategoryResolver} from './importedCategories';

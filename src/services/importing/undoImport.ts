@@ -5,7 +5,7 @@ import {indexById, splitIntoChunks} from '../../domain/collections';
 import type {Transaction} from '../../domain/records';
 import {reviseRecord} from '../../domain/revisions';
 import {getUnclearedState, isDeletable} from '../../domain/transactionRules';
-import {yieldToEventLoop} from '../../importing/progress';
+import {yieldToEventLoop} from '../../domain/yieldToEventLoop';
 import type {SqlDriver} from '../../platform/adapters';
 import {getNow, type ServiceContext} from '../context';
 import {

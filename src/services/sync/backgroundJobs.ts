@@ -1,4 +1,4 @@
-import {createDailyBackup} from '../backup/createBackup';
+import {attemptDailyBackup} from '../backup/createBackup';
 import type {ServiceContext} from '../context';
 import {reportUnexpectedError} from '../errorReports';
 import {getNextRunDelayMs, runSyncJobs} from './jobRunner';
@@ -65,7 +65,7 @@ export function startBackgroundJobs(context: ServiceContext): BackgroundJobs {
   }
 
   function scheduleBackup(): void {
-    startTimer('backup', BACKUP_DELAY_MS, () => createDailyBackup(context));
+    startTimer('backup', BACKUP_DELAY_MS, () => attemptDailyBackup(context));
   }
 
   function handleForeground(): void {

@@ -18,6 +18,7 @@ test('makes commits durable before the first statement', async () => {
     'PRAGMA synchronous = FULL',
     'PRAGMA fullfsync = ON',
     'PRAGMA foreign_keys = ON',
+    'PRAGMA temp_store = MEMORY',
     'PRAGMA busy_timeout = 5000',
   ]);
 });

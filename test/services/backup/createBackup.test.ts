@@ -3,6 +3,8 @@ import {saveRecords} from '../../../src/database/recordQueries';
 import {isAutomaticBackupFileName} from '../../../src/domain/sync/protocolLimits';
 import {
   createBackup,
+  attemptDailyBackup,
+  getDailyBackupFailure,
   createDailyBackup,
 } from '../../../src/services/backup/createBackup';
 import {listLocalBackups} from '../../../src/services/backup/localBackups';
@@ -115,4 +117,15 @@ describe('the daily backup', () => {
     ]);
     expect(backups[13].createdAt).toMatch(/^2027-01-17/);
   });
+});
+
+test('a daily backup that fails leaves a message for the user', async () => {
+  const {adapters, context} = await createTestLedger();
+  jest
+    .spyOn(adapters.files, 'writeBackupFile')
+    .mockRejectedValue(new Error('ENOSPC'));
+
+  await attemptDailyBackup(context);
+
+  expect(await getDailyBackupFailure(context)).toMatch(/out of storage/);
 });
