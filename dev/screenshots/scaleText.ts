@@ -6,7 +6,7 @@ import {
 
 /**
  * Enlarges the text on screen as a phone's text size setting does, which react-native-web lacks.
- * Icons, the header and the tab bar keep their size, as they do on a phone. `adjustsFontSizeToFit` is not simulated.
+ * Icons, the header and the tab bar keep their size, as they do on a phone. Not simulated: `adjustsFontSizeToFit`, `allowFontScaling={false}`, and layouts that read `fontScale`.
  */
 export function scaleText(page: Page, fontScale: number): Promise<void> {
   return page.evaluate(

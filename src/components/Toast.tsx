@@ -109,6 +109,7 @@ const useStyles = makeStyles(({colors}) => ({
   },
   text: {flex: 1, paddingVertical: spacing.md},
   action: {
+    maxWidth: '40%',
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
     alignItems: 'flex-end',

@@ -16,6 +16,7 @@ import {useFormField} from '../form/useFormField';
 import {IconButton} from '../IconButton';
 import {ListRow} from '../ListRow';
 import {Section} from '../Section';
+import {useLargeTextStyle} from '../useLargeTextStyle';
 import {CategoryField} from './CategoryField';
 import {
   EMPTY_SPLIT,
@@ -36,11 +37,12 @@ function calculateRemainder({amount, splits}: PaymentValues): number {
 
 function SplitLine({index, onRemove}: {index: number; onRemove(): void}) {
   const {t} = useTranslation();
+  const largeTextStyle = useLargeTextStyle();
   const position = index + 1;
   return (
     <View style={styles.line}>
       <View style={styles.cells}>
-        <View style={styles.categoryCell}>
+        <View style={[styles.categoryCell, largeTextStyle]}>
           <CategoryField
             name={`splits.${index}.categoryId`}
             label={t('transactions.splits.category', {position})}

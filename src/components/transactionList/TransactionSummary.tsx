@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import type {Category} from '../../domain/records';
 import {getSignedAmount, isWaitingToPrint} from '../../domain/transactionRules';
 import type {RegisterRow} from '../../services/register';
@@ -9,6 +9,7 @@ import {AppText} from '../AppText';
 import {Badge} from '../Badge';
 import {CategoryIcon} from '../CategoryIcon';
 import {IconBadge} from '../Icon';
+import {useLargeTextStyle} from '../useLargeTextStyle';
 
 const MIN_PAYEE_WIDTH = 88;
 
@@ -26,8 +27,8 @@ export function TransactionSummary({
   hasRunningBalance,
 }: Props) {
   const {t} = useTranslation();
-  const {fontScale} = useWindowDimensions();
   const {kind, payee, checkNo, splits, state, amount} = transaction;
+  const largeTextStyle = useLargeTextStyle();
   const isVoid = state === 'void';
   const isSplit = splits.length > 1;
   const categoryText = isSplit
@@ -41,11 +42,7 @@ export function TransactionSummary({
         <CategoryIcon category={category} />
       )}
       <View style={styles.columns}>
-        <View
-          style={[
-            styles.description,
-            {flexBasis: MIN_PAYEE_WIDTH * fontScale},
-          ]}>
+        <View style={[styles.description, largeTextStyle]}>
           <AppText
             weight="medium"
             color={isVoid ? 'secondaryText' : 'text'}
@@ -111,7 +108,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: spacing.sm,
   },
-  description: {flexGrow: 1, flexShrink: 1},
+  description: {flexGrow: 1, flexShrink: 1, flexBasis: MIN_PAYEE_WIDTH},
   details: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -7,6 +7,7 @@ import {useFormField} from '../../components/form/useFormField';
 import {IconButton} from '../../components/IconButton';
 import {ListRow} from '../../components/ListRow';
 import {Section} from '../../components/Section';
+import {useLargeTextStyle} from '../../components/useLargeTextStyle';
 import {MAX_DEPOSIT_ITEM_COUNT} from '../../domain/limits';
 import {spacing} from '../../theme/tokens';
 import {createCheckRow, type CheckRowValues} from './slipFormValues';
@@ -15,6 +16,7 @@ export function DepositChecksSection() {
   const {t} = useTranslation();
   const {value: rows, setValue: setRows} =
     useFormField<CheckRowValues[]>('items');
+  const largeTextStyle = useLargeTextStyle();
   const [addedKey, setAddedKey] = useState<string>();
 
   function addRow() {
@@ -29,7 +31,7 @@ export function DepositChecksSection() {
         const position = index + 1;
         return (
           <View key={row.key} style={styles.row}>
-            <View style={styles.label}>
+            <View style={[styles.label, largeTextStyle]}>
               <TextField
                 name={`items.${index}.label`}
                 label={t('depositSlips.form.check', {position})}
@@ -71,8 +73,8 @@ export function DepositChecksSection() {
 
 // The negative margins merge the paddings of adjacent fields.
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row'},
-  label: {flex: 5, marginRight: -spacing.lg},
-  amount: {flex: 4, marginRight: -spacing.lg},
+  row: {flexDirection: 'row', flexWrap: 'wrap'},
+  label: {flexGrow: 5, flexBasis: 0, marginRight: -spacing.lg},
+  amount: {flexGrow: 4, flexBasis: 0, marginRight: -spacing.lg},
   remove: {paddingTop: spacing.sm},
 });

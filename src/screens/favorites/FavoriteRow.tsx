@@ -6,6 +6,7 @@ import {CategoryIcon} from '../../components/CategoryIcon';
 import {IconBadge} from '../../components/Icon';
 import {IconButton} from '../../components/IconButton';
 import {Touchable} from '../../components/Touchable';
+import {useLargeTextStyle} from '../../components/useLargeTextStyle';
 import type {Favorite} from '../../domain/records';
 import {getSignedAmount} from '../../domain/transactionRules';
 import {useCategoryLookup} from '../../store/useCategoryLookup';
@@ -23,6 +24,7 @@ export function FavoriteRow({
   onEdit,
 }: Props) {
   const {t} = useTranslation();
+  const largeTextStyle = useLargeTextStyle();
   const category = useCategoryLookup().get(splits[0]?.categoryId ?? '');
   const details = [t(`transactions.kinds.${kind}`), memo]
     .filter(Boolean)
@@ -36,7 +38,7 @@ export function FavoriteRow({
           <CategoryIcon category={category} />
         )}
         <View style={styles.columns}>
-          <View style={styles.description}>
+          <View style={[styles.description, largeTextStyle]}>
             <AppText weight="medium" numberOfLines={2}>
               {payee}
             </AppText>

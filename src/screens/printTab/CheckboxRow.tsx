@@ -4,6 +4,7 @@ import {AmountText} from '../../components/AmountText';
 import {AppText} from '../../components/AppText';
 import {Icon} from '../../components/Icon';
 import {Touchable} from '../../components/Touchable';
+import {useLargeTextStyle} from '../../components/useLargeTextStyle';
 import type {Cents} from '../../domain/records';
 import {sizes, spacing} from '../../theme/tokens';
 
@@ -36,6 +37,7 @@ export function CheckboxRow({
   trailing,
 }: Props) {
   const weight = isHeading ? 'bold' : 'regular';
+  const largeTextStyle = useLargeTextStyle();
   return (
     <View style={styles.row}>
       <Touchable
@@ -49,7 +51,7 @@ export function CheckboxRow({
           color={isChecked ? 'accent' : 'outline'}
         />
         <View style={styles.texts}>
-          <View style={styles.titles}>
+          <View style={[styles.titles, largeTextStyle]}>
             <AppText weight={weight} numberOfLines={2}>
               {title}
             </AppText>

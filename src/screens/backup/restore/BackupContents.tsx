@@ -1,11 +1,11 @@
 import {makeStyles} from '@rneui/themed';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AmountText} from '../../../components/AmountText';
 import {AppText} from '../../../components/AppText';
 import {ListRow} from '../../../components/ListRow';
 import type {BackupFile} from '../../../domain/backup/backupFile';
 import {summarizeBackupAccounts} from '../../../domain/backup/backupSummary';
+import {formatCurrency} from '../../../domain/money';
 import {radius, spacing} from '../../../theme/tokens';
 import {formatTimestamp} from '../backupFormats';
 
@@ -32,7 +32,7 @@ export function BackupContents({file}: {file: BackupFile}) {
               key={account.id}
               title={account.name}
               subtitle={t('backup.entryCount', {count: transactionCount})}
-              trailing={<AmountText amount={balance} weight="medium" />}
+              value={formatCurrency(balance)}
             />
           ))}
         {hiddenCount > 0 && (

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {AmountText} from '../../../components/AmountText';
 import {AppText} from '../../../components/AppText';
 import {Icon, type IconName} from '../../../components/Icon';
+import {useLargeTextStyle} from '../../../components/useLargeTextStyle';
 import {formatDate} from '../../../domain/dates';
 import type {Cents} from '../../../domain/records';
 import type {FileRow} from '../../../importing/fileModel';
@@ -59,6 +60,7 @@ export function RowLayout({
   children,
 }: Props) {
   const mutedColor = isMuted ? 'secondaryText' : undefined;
+  const largeTextStyle = useLargeTextStyle();
   return (
     <View style={styles.row}>
       <Icon name={icon} color={iconColor} />
@@ -68,7 +70,7 @@ export function RowLayout({
             weight="medium"
             color={mutedColor}
             numberOfLines={2}
-            style={styles.title}>
+            style={[styles.title, largeTextStyle]}>
             {title}
           </AppText>
           {amount !== undefined && (
