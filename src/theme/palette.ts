@@ -11,8 +11,8 @@ export const lightPalette = {
   /** The fill of inputs and tracks on a card. */
   inset: '#f0f1f3',
   divider: '#e0e0e0',
-  /** The outline of a control. */
-  outline: '#8a8a8a',
+  /** The outline of a control, and placeholder text. */
+  outline: '#707070',
   text: '#333333',
   secondaryText: '#666666',
   moneyIn: '#2e7d32',
@@ -44,7 +44,7 @@ export const darkPalette: Palette = {
   card: '#1e1e1e',
   inset: '#2c2c2c',
   divider: '#383838',
-  outline: '#808080',
+  outline: '#8c8c8c',
   text: '#e0e0e0',
   secondaryText: '#a0a0a0',
   moneyIn: '#81c784',

@@ -3,6 +3,7 @@ import {darkPalette, lightPalette} from '../../src/theme/palette';
 const TEXT_COLORS = [
   'text',
   'secondaryText',
+  'outline',
   'accent',
   'moneyIn',
   'moneyOut',
