@@ -5,7 +5,12 @@ import {getDocument, OPS, Util} from 'pdfjs-dist/legacy/build/pdf.mjs';
 async function extractPage(page) {
   const viewport = page.getViewport({scale: 1});
   const {fnArray, argsArray} = await page.getOperatorList();
-  const result = {width: viewport.width, height: viewport.height, texts: [], imageCount: 0};
+  const result = {
+    width: viewport.width,
+    height: viewport.height,
+    texts: [],
+    imageCount: 0,
+  };
   const matrices = [viewport.transform];
   let textMatrix;
   let fontSize;
@@ -30,14 +35,22 @@ async function extractPage(page) {
         text: glyphs.map(glyph => glyph.unicode).join(''),
         x,
         y,
-        width: (glyphs.reduce((sum, glyph) => sum + glyph.width, 0) * fontSize * scaleX) / 1000,
+        width:
+          (glyphs.reduce((sum, glyph) => sum + glyph.width, 0) *
+            fontSize *
+            scaleX) /
+          1000,
       });
     }
   });
   return result;
 }
 
-const pdf = await getDocument({data: new Uint8Array(await buffer(process.stdin)), verbosity: 0, stopAtErrors: true}).promise;
+const pdf = await getDocument({
+  data: new Uint8Array(await buffer(process.stdin)),
+  verbosity: 0,
+  stopAtErrors: true,
+}).promise;
 const pages = [];
 for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber++) {
   pages.push(await extractPage(await pdf.getPage(pageNumber)));
