@@ -73,3 +73,42 @@ test('scrolling through many pages keeps few rows mounted', async ({page}) => {
     await page.getByRole('checkbox', {includeHidden: true}).count(),
   ).toBeLessThan(60);
 });
+
+test.describe('on a touch screen', () => {
+  test.use({hasTouch: true});
+
+  test('swiping a row left reveals Delete', async ({page}) => {
+    await launchApp(page, {scenarios: ['sample']});
+    await openAccount(page, 'Household');
+    const row = page.getByRole('button', {name: /^Café Lumière/}).first();
+    await row.waitFor();
+    await row.hover();
+    const {x, y, width, height} = await row.boundingBox();
+    const session = await page.context().newCDPSession(page);
+    const sendTouch = (type, offset) =>
+      session.send('Input.dispatchTouchEvent', {
+        type,
+        touchPoints:
+          type === 'touchEnd'
+            ? []
+            : [{x: x + width - offset, y: y + height / 2}],
+      });
+
+    await sendTouch('touchStart', 10);
+    for (let offset = 20; offset <= 160; offset += 20) {
+      await sendTouch('touchMove', offset);
+    }
+    await sendTouch('touchEnd', 160);
+    await expect
+      .poll(async () => (await row.boundingBox()).x)
+      .toBeLessThan(x - 80);
+
+    // Chromium drops a tap that lands while the swipe is still decelerating.
+    await expect(async () => {
+      await page.touchscreen.tap(x + width, y + height / 2);
+      await expect(page.getByText('Entry deleted')).toBeVisible({
+        timeout: 4000,
+      });
+    }).toPass({timeout: 30_000});
+  });
+});

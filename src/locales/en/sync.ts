@@ -126,6 +126,7 @@ export const sync = {
     discardMessage: 'It will be deleted on all your devices.',
     rejected:
       'The server didn’t accept this, so it’s only on this device. Editing it sends it again.',
+    rejectedDetails: 'Details for whoever runs your server: {{reason}}',
     checkNo: 'Check #{{checkNo}}',
     deletedAccount: 'Deleted account',
     yes: 'Yes',

@@ -53,7 +53,7 @@ function ReviewList({review}: {review: SyncReview}) {
           icon="cloud-off"
           explanation={t('sync.review.rejected')}>
           <AppText variant="caption" color="secondaryText" selectable>
-            {reason}
+            {t('sync.review.rejectedDetails', {reason})}
           </AppText>
           <AppButton
             variant="secondary"
