@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {AccountsRequired} from '../../components/AccountsRequired';
 import {QueryView} from '../../components/QueryView';
 import {useToday} from '../../components/useToday';
@@ -9,20 +10,25 @@ import {
 import {DepositSlipForm} from './DepositSlipForm';
 import {convertSlipToFormValues, createSlipFormValues} from './slipFormValues';
 
+/** The values are fixed at the first render, so that a slip that syncs meanwhile cannot change the account. */
+function EmptySlipForm({accountId}: {accountId: string}) {
+  const today = useToday();
+  const [initialValues] = useState(() =>
+    createSlipFormValues(accountId, today),
+  );
+  return <DepositSlipForm initialValues={initialValues} />;
+}
+
 /** A new slip starts on the account of the latest one. */
 function NewSlipForm() {
-  const today = useToday();
   const slipsQuery = useDepositSlipsQuery();
   return (
     <AccountsRequired>
       {([firstAccount]) => (
         <QueryView query={slipsQuery} keepsData>
           {([latest]) => (
-            <DepositSlipForm
-              initialValues={createSlipFormValues(
-                latest?.slip.accountId ?? firstAccount.id,
-                today,
-              )}
+            <EmptySlipForm
+              accountId={latest?.slip.accountId ?? firstAccount.id}
             />
           )}
         </QueryView>

@@ -27,8 +27,8 @@ export interface SlipFormValues {
   shouldRecord: boolean;
 }
 
-export function createCheckRow(label = '', amount = ''): CheckRowValues {
-  return {key: createId(), label, amount};
+export function createCheckRow(): CheckRowValues {
+  return {key: createId(), label: '', amount: ''};
 }
 
 export function createSlipFormValues(
@@ -54,9 +54,12 @@ export function convertSlipToFormValues({
     accountId,
     date,
     cash: cash > 0 ? formatAmount(cash) : '',
-    items: items.map(item =>
-      createCheckRow(item.label, formatAmount(item.amount)),
-    ),
+    // Equal slips must give equal values, or the form would take each refetch for a change.
+    items: items.map(({label, amount}, index) => ({
+      key: String(index),
+      label,
+      amount: formatAmount(amount),
+    })),
     shouldRecord: false,
   };
 }
