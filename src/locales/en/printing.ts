@@ -96,6 +96,10 @@ export const printing = {
     overdraftTitle: 'This overdraws the account',
     overdraft:
       'With everything in the register, the account is {{shortfall}} short.',
+    interruptedJob_one:
+      'Checkwright was closed while printing check {{checkNos}}. If it came out, mark it as written by hand instead of printing it again.',
+    interruptedJob_other:
+      'Checkwright was closed while printing checks {{checkNos}}. If they came out, mark them as written by hand instead of printing them again.',
     duplicateNumber_one:
       'Another check in this account also has the number {{checkNos}}.',
     duplicateNumber_other:

@@ -3,11 +3,16 @@ import {selectUsedCheckNos} from '../../database/checkNumberQueries';
 import type {Cents} from '../../domain/records';
 import type {SqlDriver} from '../../platform/adapters';
 import {MAX_MICR_AMOUNT} from '../../printing/micrLine';
+import type {ServiceContext} from '../context';
 import type {NumberedCheck} from './checkSelection';
+import {filterInterruptedChecks} from './interruptedJobs';
 
 export type CheckWarning =
   | {type: 'overdraft'; balance: Cents}
-  | {type: 'duplicateNumber' | 'amountAboveMicrField'; checkNos: number[]};
+  | {
+      type: 'interruptedJob' | 'duplicateNumber' | 'amountAboveMicrField';
+      checkNos: number[];
+    };
 
 async function findDuplicateCheckNos(
   sql: SqlDriver,
@@ -35,17 +40,28 @@ async function findDuplicateCheckNos(
 
 /** `checks` are in number order, with the numbers on the paper. */
 export async function findCheckWarnings(
-  sql: SqlDriver,
+  context: ServiceContext,
   accountId: string,
   checks: readonly NumberedCheck[],
 ): Promise<CheckWarning[]> {
   const warnings: CheckWarning[] = [];
+  const interruptedChecks = await filterInterruptedChecks(context, checks);
+  if (interruptedChecks.length > 0) {
+    warnings.push({
+      type: 'interruptedJob',
+      checkNos: interruptedChecks.map(check => check.checkNo),
+    });
+  }
   // A check is debited when it is saved, so the balance already includes these.
-  const {balance} = await selectAccountBalances(sql, accountId);
+  const {balance} = await context.database.read(sql =>
+    selectAccountBalances(sql, accountId),
+  );
   if (balance < 0) {
     warnings.push({type: 'overdraft', balance});
   }
-  const duplicateCheckNos = await findDuplicateCheckNos(sql, accountId, checks);
+  const duplicateCheckNos = await context.database.read(sql =>
+    findDuplicateCheckNos(sql, accountId, checks),
+  );
   if (duplicateCheckNos.length > 0) {
     warnings.push({type: 'duplicateNumber', checkNos: duplicateCheckNos});
   }

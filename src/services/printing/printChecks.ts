@@ -15,6 +15,7 @@ import {
 } from './checkSelection';
 import {loadCheckTemplate} from './checkTemplate';
 import {findCheckWarnings, type CheckWarning} from './checkWarnings';
+import {markJobClosed, markJobOpen} from './interruptedJobs';
 import {markChecksPrinted} from './markChecksPrinted';
 import {getPaperSettings} from './paperSettings';
 import {
@@ -106,9 +107,7 @@ export async function previewChecks(
       await buildPrintJob(context, records, feed),
     )),
     request,
-    warnings: await context.database.read(sql =>
-      findCheckWarnings(sql, account.id, checks),
-    ),
+    warnings: await findCheckWarnings(context, account.id, checks),
   };
 }
 
@@ -138,8 +137,11 @@ export function printChecks(
       }
       const {account, checks} = records;
       const issuedChecks = await filterIssuedChecks(context, checks);
+      const job = await buildPrintJob(context, records, preview.feed);
+      await markJobOpen(context, checks);
       return {
-        job: await buildPrintJob(context, records, preview.feed),
+        job,
+        finishJob: () => markJobClosed(context),
         recordSubmission: async ({isVoid}) => {
           const printedAt = await markChecksPrinted(
             context,

@@ -50,6 +50,8 @@ export interface PreparedJob {
   job: PrintJob;
   /** Stores the effect of a submitted job. It runs again after a failure, so it must be safe to repeat. */
   recordSubmission?(submission: {isVoid: boolean}): Promise<void>;
+  /** Runs last, whatever the result. */
+  finishJob?(): Promise<void>;
 }
 
 const getJobState = defineContextState(() => ({isRunning: false}));
@@ -147,7 +149,10 @@ export async function submitPrintJob(
   }
   state.isRunning = true;
   try {
-    return await runJob(context, await prepareJob(), interaction);
+    const preparedJob = await prepareJob();
+    return await runJob(context, preparedJob, interaction).finally(
+      preparedJob.finishJob,
+    );
   } finally {
     state.isRunning = false;
   }
