@@ -27,8 +27,12 @@ export interface SlipFormValues {
   shouldRecord: boolean;
 }
 
-export function createCheckRow(): CheckRowValues {
-  return {key: createId(), label: '', amount: ''};
+export function createCheckRow(
+  label = '',
+  amount = '',
+  key = createId(),
+): CheckRowValues {
+  return {key, label, amount};
 }
 
 export function createSlipFormValues(
@@ -55,11 +59,9 @@ export function convertSlipToFormValues({
     date,
     cash: cash > 0 ? formatAmount(cash) : '',
     // Equal slips must give equal values, or the form would take each refetch for a change.
-    items: items.map(({label, amount}, index) => ({
-      key: String(index),
-      label,
-      amount: formatAmount(amount),
-    })),
+    items: items.map(({label, amount}, index) =>
+      createCheckRow(label, formatAmount(amount), String(index)),
+    ),
     shouldRecord: false,
   };
 }

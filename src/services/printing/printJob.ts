@@ -150,8 +150,8 @@ export async function submitPrintJob(
   state.isRunning = true;
   try {
     const preparedJob = await prepareJob();
-    return await runJob(context, preparedJob, interaction).finally(
-      preparedJob.finishJob,
+    return await runJob(context, preparedJob, interaction).finally(() =>
+      preparedJob.finishJob?.(),
     );
   } finally {
     state.isRunning = false;
