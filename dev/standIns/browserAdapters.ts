@@ -1,6 +1,7 @@
 import axios, {AxiosError} from 'axios';
 import packageJson from '../../package.json';
 import type {
+  Billing,
   Contacts,
   KeyValueStorage,
   Network,
@@ -38,6 +39,16 @@ const billingState: FakeBillingState = {
   set isOwned(isOwned) {
     setStandInSetting('storeAccount', isOwned ? 'owned' : 'notOwned');
   },
+};
+
+const fakeBilling = createFakeBilling(billingState);
+
+const billing: Billing = {
+  ...fakeBilling,
+  getPrice: () =>
+    getStandInSetting('price') === 'loading'
+      ? new Promise(() => undefined)
+      : fakeBilling.getPrice(),
 };
 
 const contacts: Contacts = {
@@ -93,7 +104,7 @@ export async function createBrowserAdapters(): Promise<PlatformAdapters> {
     fonts: browserFonts,
     network,
     http: createHttpClient(),
-    billing: createFakeBilling(billingState),
+    billing,
     crashReporter: {reportError: error => console.error(error)},
     deviceInfo: {
       getEdition: () => `Checkwright ${packageJson.version} (preview)`,

@@ -2,6 +2,7 @@
 export const STAND_IN_OPTIONS = {
   printer: ['submitted', 'cancelled', 'failed', 'unknown'],
   purchase: ['purchased', 'pending', 'cancelled', 'failed', 'unavailable'],
+  price: ['loaded', 'loading'],
   storeAccount: ['notOwned', 'owned'],
   authenticationMethod: ['face', 'fingerprint', 'passcode', 'none'],
   authentication: ['authenticated', 'cancelled', 'lockedOut', 'failed'],

@@ -13,20 +13,22 @@ describe.each(STORAGE_KINDS)('on %s storage, another code', storage => {
   beforeEach(async () => {
     owner = await createPairedClient(server);
     other = await createPairedClient(server);
-    await owner.push(...buildRecordOfEachType());
+    await owner.pushRecords(...buildRecordOfEachType());
     backup = (await owner.request('PUT', '/backups/a.json', buildBackupFile()))
       .body;
     order = (await owner.request('POST', '/orders', buildOrderRequest())).body;
   });
 
   async function expectOwnerDataUnchanged() {
-    expect((await owner.pull()).records).toEqual(buildRecordOfEachType());
+    expect((await owner.pullRecords()).records).toEqual(
+      buildRecordOfEachType(),
+    );
     expect(await owner.listBackups()).toEqual([backup]);
     expect(await owner.listOrders()).toEqual([order]);
   }
 
   test('lists none of the records, backups and orders', async () => {
-    expect((await other.pull()).records).toEqual([]);
+    expect((await other.pullRecords()).records).toEqual([]);
     expect(await other.listBackups()).toEqual([]);
     expect(await other.listOrders()).toEqual([]);
   });
@@ -39,9 +41,9 @@ describe.each(STORAGE_KINDS)('on %s storage, another code', storage => {
       ...('splits' in record && {splits: []}),
     }));
 
-    await other.push(...records);
+    await other.pushRecords(...records);
 
-    expect((await other.pull()).records).toEqual(records);
+    expect((await other.pullRecords()).records).toEqual(records);
     await expectOwnerDataUnchanged();
   });
 

@@ -119,21 +119,21 @@ describe.each(STORAGE_KINDS)('on %s storage', storage => {
   });
 
   test('a push past the quota stores nothing', async () => {
-    expect((await client.push(...buildCategoryRecords(10))).error).toBe(
+    expect((await client.pushRecords(...buildCategoryRecords(10))).error).toBe(
       'quotaExceeded',
     );
-    expect((await client.pull()).records).toEqual([]);
+    expect((await client.pullRecords()).records).toEqual([]);
   });
 
   test('a replaced version does not count toward the quota', async () => {
-    await client.push(...buildCategoryRecords(6));
+    await client.pushRecords(...buildCategoryRecords(6));
 
     const edits = buildCategoryRecords(6).map(record => ({
       ...record,
       updatedAt: TUESDAY,
     }));
 
-    expect((await client.push(...edits)).results).toHaveLength(6);
+    expect((await client.pushRecords(...edits)).results).toHaveLength(6);
   });
 
   test('a backup past the quota is not stored, and sync continues', async () => {
@@ -143,9 +143,9 @@ describe.each(STORAGE_KINDS)('on %s storage', storage => {
 
     expect(statuses).toEqual([200, 507]);
     expect(await client.listBackups()).toHaveLength(1);
-    expect((await client.push(buildCategoryRecord())).results).toMatchObject([
-      {status: 'accepted'},
-    ]);
+    expect(
+      (await client.pushRecords(buildCategoryRecord())).results,
+    ).toMatchObject([{status: 'accepted'}]);
   });
 
   test('an oversized body is refused before it is sent', async () => {

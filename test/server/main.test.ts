@@ -63,9 +63,9 @@ test('two instances that start together share the data', async () => {
   const [first, second] = await Promise.all([startServer(), startServer()]);
   const client = await createPairedClient(first);
 
-  await client.push(buildAccountRecord());
+  await client.pushRecords(buildAccountRecord());
 
-  const {records} = await createClient(second.url, client.code).pull();
+  const {records} = await createClient(second.url, client.code).pullRecords();
   expect(records).toEqual([buildAccountRecord()]);
 });
 
@@ -80,9 +80,9 @@ test('dates do not depend on the time zone or date style', async () => {
     await startServer({TZ: 'Pacific/Auckland'}),
   );
 
-  await client.push(...buildRecordOfEachType());
+  await client.pushRecords(...buildRecordOfEachType());
 
-  expect((await client.pull()).records).toEqual(buildRecordOfEachType());
+  expect((await client.pullRecords()).records).toEqual(buildRecordOfEachType());
 });
 
 test('SIGTERM lets a request in progress finish', async () => {
@@ -116,7 +116,7 @@ test('the log holds no code or record value, after a failure either', async () =
     database.url,
     'ALTER TABLE transactions ADD CHECK (false)',
   );
-  await client.push(...buildRecordOfEachType());
+  await client.pushRecords(...buildRecordOfEachType());
   await createRequester(server.url)(
     'GET',
     `/${client.code}?code=${client.code}`,

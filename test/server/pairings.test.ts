@@ -74,7 +74,7 @@ describe.each(STORAGE_KINDS)('on %s storage', storage => {
 
   test('the rotated code opens the same records and backups', async () => {
     const client = await createPairedClient(server);
-    await client.push(buildAccountRecord());
+    await client.pushRecords(buildAccountRecord());
     const backup = await client.request(
       'PUT',
       '/backups/a.json',
@@ -86,7 +86,9 @@ describe.each(STORAGE_KINDS)('on %s storage', storage => {
       (await rotateCode(client)).body.code,
     );
 
-    expect((await rotated.pull()).records).toEqual([buildAccountRecord()]);
+    expect((await rotated.pullRecords()).records).toEqual([
+      buildAccountRecord(),
+    ]);
     const file = await rotated.request('GET', `/backups/${backup.body.id}`);
     expect(file.bytes.toString()).toBe(buildBackupFile());
   });

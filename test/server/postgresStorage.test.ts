@@ -17,7 +17,7 @@ let client;
 beforeEach(async () => {
   server = await startTestServer({storage: 'postgres'});
   client = await createPairedClient(server);
-  await client.push(...buildRecordOfEachType());
+  await client.pushRecords(...buildRecordOfEachType());
   await client.request('PUT', '/backups/a.json', buildBackupFile());
 });
 afterEach(() => server?.close());
@@ -92,10 +92,10 @@ test('erasing removes every row except the orders', async () => {
 });
 
 test('a push that fails at its last table changes nothing', async () => {
-  const pageBefore = await client.pull();
+  const pageBefore = await client.pullRecords();
   await runQuery('ALTER TABLE splits ADD CHECK (amount <> 700)');
 
-  const response = await client.push(
+  const response = await client.pushRecords(
     buildAccountRecord({updatedAt: TUESDAY}),
     buildTransactionRecord({
       updatedAt: TUESDAY,
@@ -108,7 +108,7 @@ test('a push that fails at its last table changes nothing', async () => {
     error: 'internalError',
     message: 'Internal server error',
   });
-  expect(await client.pull()).toEqual(pageBefore);
+  expect(await client.pullRecords()).toEqual(pageBefore);
 });
 
 test('keeps serving after PostgreSQL closes its connections', async () => {
@@ -117,7 +117,7 @@ test('keeps serving after PostgreSQL closes its connections', async () => {
      WHERE datname = current_database() AND pid <> pg_backend_pid()`,
   );
 
-  expect((await client.pull()).records).toEqual(buildRecordOfEachType());
+  expect((await client.pullRecords()).records).toEqual(buildRecordOfEachType());
 });
 
 test('a cursor lost in a database restore is refused, even after later pushes', async () => {
@@ -130,7 +130,7 @@ test('a cursor lost in a database restore is refused, even after later pushes', 
       .map(table => `CREATE TABLE saved_${table} AS TABLE ${table}`)
       .join(';'),
   );
-  const lostPush = await client.push(...buildCategoryRecords(2, 'lost'));
+  const lostPush = await client.pushRecords(...buildCategoryRecords(2, 'lost'));
   await runQuery(
     [
       'TRUNCATE data_sets, migrations CASCADE',
@@ -141,9 +141,9 @@ test('a cursor lost in a database restore is refused, even after later pushes', 
     ].join(';'),
   );
 
-  await client.push(...buildCategoryRecords(5, 'later'));
+  await client.pushRecords(...buildCategoryRecords(5, 'later'));
 
-  expect(await client.pull(lostPush.cursor)).toMatchObject({
+  expect(await client.pullRecords(lostPush.cursor)).toMatchObject({
     error: 'cursorAhead',
   });
 });

@@ -24,7 +24,7 @@ describe.each(STORAGE_KINDS)('on %s storage', storage => {
     const records = [];
     for (let since = null, isComplete = false; !isComplete;) {
       const wasPushing = isPushing;
-      const page = await client.pull(since);
+      const page = await client.pullRecords(since);
       records.push(...page.records);
       since = page.cursor;
       isComplete = !wasPushing && !page.hasMore;
@@ -34,7 +34,7 @@ describe.each(STORAGE_KINDS)('on %s storage', storage => {
   }
 
   test('an empty data set has cursor 0', async () => {
-    expect(await client.pull()).toEqual({
+    expect(await client.pullRecords()).toEqual({
       records: [],
       cursor: 0,
       hasMore: false,
@@ -42,13 +42,13 @@ describe.each(STORAGE_KINDS)('on %s storage', storage => {
   });
 
   test('returns a change that was made long before the last pull', async () => {
-    const {cursor} = await client.push(buildAccountRecord());
+    const {cursor} = await client.pushRecords(buildAccountRecord());
     const offlineEdit = buildCategoryRecord({
       updatedAt: '2020-01-01T00:00:00.000Z',
     });
-    const push = await client.push(offlineEdit);
+    const push = await client.pushRecords(offlineEdit);
 
-    expect(await client.pull(cursor)).toEqual({
+    expect(await client.pullRecords(cursor)).toEqual({
       records: [offlineEdit],
       cursor: push.cursor,
       hasMore: false,
@@ -57,18 +57,18 @@ describe.each(STORAGE_KINDS)('on %s storage', storage => {
 
   test('returns a record that changed again after the others', async () => {
     const edit = buildAccountRecord({updatedAt: TUESDAY});
-    await client.push(buildAccountRecord(), buildCategoryRecord());
-    await client.push(edit);
+    await client.pushRecords(buildAccountRecord(), buildCategoryRecord());
+    await client.pushRecords(edit);
 
-    expect((await client.pull()).records).toEqual([
+    expect((await client.pullRecords()).records).toEqual([
       buildCategoryRecord(),
       edit,
     ]);
   });
 
   test('a page holds at most 2,000 records', async () => {
-    await client.push(...buildCategoryRecords(2000));
-    await client.push(buildAccountRecord());
+    await client.pushRecords(...buildCategoryRecords(2000));
+    await client.pushRecords(buildAccountRecord());
 
     const pages = await client.pullPages();
 
@@ -77,7 +77,7 @@ describe.each(STORAGE_KINDS)('on %s storage', storage => {
 
   test('a page holds at most 8 MiB', async () => {
     const pngBase64 = 'iVBORw0KGg'.padEnd(MAX_IMAGE_BASE64_LENGTH, 'A');
-    await client.push(
+    await client.pushRecords(
       ...['a', 'b', 'c'].map(id => buildImageRecord({id, pngBase64})),
     );
 
@@ -90,13 +90,13 @@ describe.each(STORAGE_KINDS)('on %s storage', storage => {
   });
 
   test('refuses a cursor that the data set did not issue', async () => {
-    await client.push(buildAccountRecord());
+    await client.pushRecords(buildAccountRecord());
 
-    expect(await client.pull(5)).toMatchObject({error: 'cursorAhead'});
+    expect(await client.pullRecords(5)).toMatchObject({error: 'cursorAhead'});
   });
 
   test('refuses a time as the cursor', async () => {
-    expect(await client.pull(TUESDAY)).toEqual({
+    expect(await client.pullRecords(TUESDAY)).toEqual({
       error: 'invalidRequest',
       message: expect.stringContaining('since'),
     });
@@ -109,7 +109,7 @@ describe.each(STORAGE_KINDS)('on %s storage', storage => {
     );
 
     const pulledRecords = await pullDuring(
-      Promise.all(batches.map(batch => client.push(...batch))),
+      Promise.all(batches.map(batch => client.pushRecords(...batch))),
     );
 
     expect(pulledRecords.map(({id}) => id).sort()).toEqual(
@@ -123,7 +123,7 @@ describe.each(STORAGE_KINDS)('on %s storage', storage => {
   test('a pull never mixes a transaction with the splits of another version', async () => {
     async function pushVersions() {
       for (let amount = 1; amount <= 100; amount++) {
-        await client.push(
+        await client.pushRecords(
           buildTransactionRecord({
             updatedAt: new Date(amount).toISOString(),
             amount,

@@ -25,59 +25,61 @@ describe.each(STORAGE_KINDS)('on %s storage', storage => {
   });
 
   test('a record of each type is pulled as it was pushed', async () => {
-    await client.push(...buildRecordOfEachType());
+    await client.pushRecords(...buildRecordOfEachType());
 
-    expect((await client.pull()).records).toEqual(buildRecordOfEachType());
+    expect((await client.pullRecords()).records).toEqual(
+      buildRecordOfEachType(),
+    );
   });
 
   test('answers with each result and the cursor before and after', async () => {
-    const {cursor} = await client.push(buildAccountRecord());
+    const {cursor} = await client.pushRecords(buildAccountRecord());
 
-    expect(await client.push(buildCategoryRecord())).toEqual({
+    expect(await client.pushRecords(buildCategoryRecord())).toEqual({
       results: [{type: 'category', id: 'category-1', status: 'accepted'}],
       previousCursor: cursor,
-      cursor: (await client.pull()).cursor,
+      cursor: (await client.pullRecords()).cursor,
     });
   });
 
   test('a repeated push is accepted and leaves the cursor', async () => {
-    const {cursor} = await client.push(...buildRecordOfEachType());
+    const {cursor} = await client.pushRecords(...buildRecordOfEachType());
 
-    const response = await client.push(...buildRecordOfEachType());
+    const response = await client.pushRecords(...buildRecordOfEachType());
 
     expect(getStatuses(response)).toEqual(Array(6).fill('accepted'));
     expect(response).toMatchObject({previousCursor: cursor, cursor});
   });
 
   test('a newer version replaces the record and all of its splits', async () => {
-    await client.push(buildTransactionRecord());
+    await client.pushRecords(buildTransactionRecord());
     const newer = buildTransactionRecord({
       updatedAt: TUESDAY,
       amount: 700,
       splits: [{id: 'split-3', categoryId: 'category-3', amount: 700}],
     });
 
-    await client.push(newer);
+    await client.pushRecords(newer);
 
-    expect((await client.pull()).records).toEqual([newer]);
+    expect((await client.pullRecords()).records).toEqual([newer]);
   });
 
   test('an older version is superseded', async () => {
     const deletion = buildCategoryRecord({updatedAt: TUESDAY, deleted: true});
-    await client.push(deletion);
+    await client.pushRecords(deletion);
 
-    expect(getStatuses(await client.push(buildCategoryRecord()))).toEqual([
-      'superseded',
-    ]);
-    expect((await client.pull()).records).toEqual([deletion]);
+    expect(
+      getStatuses(await client.pushRecords(buildCategoryRecord())),
+    ).toEqual(['superseded']);
+    expect((await client.pullRecords()).records).toEqual([deletion]);
   });
 
   test('a printed check supersedes a newer unprinted edit', async () => {
-    await client.push(
+    await client.pushRecords(
       buildTransactionRecord({state: 'printed', printedAt: MONDAY}),
     );
 
-    const response = await client.push(
+    const response = await client.pushRecords(
       buildTransactionRecord({updatedAt: TUESDAY}),
     );
 
@@ -85,7 +87,7 @@ describe.each(STORAGE_KINDS)('on %s storage', storage => {
   });
 
   test('of two versions in one push, only the winner is accepted', async () => {
-    const response = await client.push(
+    const response = await client.pushRecords(
       buildCategoryRecord(),
       buildCategoryRecord({updatedAt: TUESDAY}),
     );
@@ -94,7 +96,7 @@ describe.each(STORAGE_KINDS)('on %s storage', storage => {
   });
 
   test('an invalid record is rejected with its field and blocks no other', async () => {
-    const response = await client.push(
+    const response = await client.pushRecords(
       buildTransactionRecord({amount: 9_999}),
       buildCategoryRecord({type: 'constructor'}),
       buildCategoryRecord(),
@@ -104,7 +106,9 @@ describe.each(STORAGE_KINDS)('on %s storage', storage => {
     expect(response.results[0].reason).toContain(
       'splits (validation.splitSum)',
     );
-    expect((await client.pull()).records).toEqual([buildCategoryRecord()]);
+    expect((await client.pullRecords()).records).toEqual([
+      buildCategoryRecord(),
+    ]);
   });
 
   test.each([
@@ -120,7 +124,7 @@ describe.each(STORAGE_KINDS)('on %s storage', storage => {
   });
 
   test('refuses more than 2,000 records', async () => {
-    expect(await client.push(...buildCategoryRecords(2001))).toEqual({
+    expect(await client.pushRecords(...buildCategoryRecords(2001))).toEqual({
       error: 'bodyTooLarge',
       message: 'records has 2001 elements; the limit is 2000',
     });
@@ -163,9 +167,11 @@ describe.each(STORAGE_KINDS)('on %s storage', storage => {
           id: crypto.randomUUID(),
           splits: [{id: 's', categoryId: 'c', amount: overrides.amount}],
         });
-        const {previousCursor} = await client.push(record);
+        const {previousCursor} = await client.pushRecords(record);
 
-        expect((await client.pull(previousCursor)).records).toEqual([record]);
+        expect((await client.pullRecords(previousCursor)).records).toEqual([
+          record,
+        ]);
       }),
     );
   });

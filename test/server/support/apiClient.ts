@@ -23,18 +23,18 @@ export function createRequester(url: string, code?: string, headers = {}) {
 
 export function createClient(url: string, code: string, headers = {}) {
   const request = createRequester(url, code, headers);
-  const pull = async (since: number | null = null) =>
+  const pullRecords = async (since: number | null = null) =>
     (await request('POST', '/sync/pull', {since})).body;
   return {
     code,
     request,
-    pull,
-    push: async (...records: unknown[]) =>
+    pullRecords,
+    pushRecords: async (...records: unknown[]) =>
       (await request('POST', '/sync/push', {records})).body,
     pullPages: async () => {
-      const pages = [await pull()];
+      const pages = [await pullRecords()];
       while (pages.at(-1).hasMore) {
-        pages.push(await pull(pages.at(-1).cursor));
+        pages.push(await pullRecords(pages.at(-1).cursor));
       }
       return pages;
     },

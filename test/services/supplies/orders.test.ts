@@ -64,7 +64,9 @@ test('ordering leaves sync off and uploads no record', async () => {
   await submitOrder(context, DELIVERY_DETAILS);
 
   expect(await readSyncCredential(context)).toBeNull();
-  expect((await (await createServerClient()).pull()).records).toEqual([]);
+  expect((await (await createServerClient()).pullRecords()).records).toEqual(
+    [],
+  );
 });
 
 test('a retry after a lost response and a restart makes no second order', async () => {
